@@ -1,0 +1,5 @@
+export * from './api';
+export * from './input';
+export * from './profile';
+export * from './time';
+export * from './uv';

@@ -1,0 +1,4 @@
+export * from './bands';
+export * from './curve';
+export * from './day';
+export * from './outlook';
