@@ -1,0 +1,61 @@
+import { coarsen, type Coordinates, type Forecast, MINUTE, SECOND } from '@apricate/rules';
+import zoneAt from '@photostructure/tz-lookup';
+import { LRUCache } from 'lru-cache';
+import { ProblemError } from '../lib/problem';
+import { presentForecast } from './forecast/present';
+import type { WeatherSource } from './forecast/reading';
+import { type CachedReading, createReadingCache } from './forecast/reading-cache';
+
+/** `current` moves on in steps of this. Every zone's midnight falls on one. */
+const CURRENT_STEP = 5 * MINUTE;
+
+export interface ForecastService {
+  /** Rejects with a 502 or 504 `ProblemError` when the source fails and nothing is cached. */
+  get(place: Coordinates): Promise<Forecast>;
+  /**
+   * A forecast for each place, or null where there is none. All missing cells are fetched in one read.
+   * Places that share a cell and a zone get the same object, which must not be changed.
+   */
+  getMany(places: Coordinates[]): Promise<(Forecast | null)[]>;
+  /** For how many more seconds the forecasts given now stay current. */
+  secondsCurrent(): number;
+}
+
+interface Dependencies {
+  weather: WeatherSource;
+  now: () => number;
+}
+
+export function createForecastService(dependencies: Dependencies): ForecastService {
+  const { now } = dependencies;
+  const read = createReadingCache(dependencies);
+  const presented = new LRUCache<string, Forecast>({ max: 1000 });
+
+  /** The zone is the caller's own, since a cell can straddle a border. */
+  function present(cached: CachedReading, { lat, lon }: Coordinates): Forecast {
+    const timezone = zoneAt(lat, lon);
+    const at = Math.floor(now() / CURRENT_STEP) * CURRENT_STEP;
+    const key = `${cached.place.lat} ${cached.place.lon} ${timezone}`;
+    const known = presented.get(key);
+    if (known?.current.at === at && known.fetchedAt === cached.fetchedAt) return known;
+    const forecast = presentForecast(cached, timezone, at);
+    presented.set(key, forecast);
+    return forecast;
+  }
+
+  return {
+    async get(place) {
+      const [outcome] = await read([coarsen(place)]);
+      if (!outcome || outcome instanceof ProblemError) throw outcome;
+      return present(outcome, place);
+    },
+    async getMany(places) {
+      const outcomes = await read(places.map(coarsen));
+      return places.map((place, index) => {
+        const outcome = outcomes[index];
+        return !outcome || outcome instanceof ProblemError ? null : present(outcome, place);
+      });
+    },
+    secondsCurrent: () => Math.floor((CURRENT_STEP - (now() % CURRENT_STEP)) / SECOND),
+  };
+}

@@ -1,0 +1,10 @@
+import type { Coordinates } from '@apricate/rules';
+
+const ROWS_PER_DEGREE = 10;
+
+/** Names the cell that holds a place. Cells are about 11 km square at every latitude, finer than either UV model. */
+export function cellOf({ lat, lon }: Coordinates): string {
+  const row = Math.round(lat * ROWS_PER_DEGREE);
+  const columnsPerDegree = ROWS_PER_DEGREE * Math.cos((row / ROWS_PER_DEGREE) * (Math.PI / 180));
+  return `${row}:${Math.round(lon * columnsPerDegree)}`;
+}
