@@ -1,10 +1,10 @@
 import { coarsen, type Coordinates, type Forecast, MINUTE, SECOND } from '@apricate/rules';
-import zoneAt from '@photostructure/tz-lookup';
 import { LRUCache } from 'lru-cache';
 import { ProblemError } from '../lib/problem';
 import { presentForecast } from './forecast/present';
 import type { WeatherSource } from './forecast/reading';
 import { type CachedReading, createReadingCache } from './forecast/reading-cache';
+import { timeZoneAt } from './forecast/time-zone';
 
 /** `current` moves on in steps of this. Every zone's midnight falls on one. */
 const CURRENT_STEP = 5 * MINUTE;
@@ -32,8 +32,8 @@ export function createForecastService(dependencies: Dependencies): ForecastServi
   const presented = new LRUCache<string, Forecast>({ max: 1000 });
 
   /** The zone is the caller's own, since a cell can straddle a border. */
-  function present(cached: CachedReading, { lat, lon }: Coordinates): Forecast {
-    const timezone = zoneAt(lat, lon);
+  function present(cached: CachedReading, place: Coordinates): Forecast {
+    const timezone = timeZoneAt(place);
     const at = Math.floor(now() / CURRENT_STEP) * CURRENT_STEP;
     const key = `${cached.place.lat} ${cached.place.lon} ${timezone}`;
     const known = presented.get(key);
