@@ -17,6 +17,7 @@ const settingsSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// address' }).optional(),
   REQUESTS_PER_MINUTE: count.default(120),
   SCANS_PER_HOUR: count.default(20),
+  SPOTS_FILE: z.string().optional(),
   TRUSTED_PROXIES: z
     .string()
     .transform((list) => list.split(/[\s,]+/).filter(Boolean))

@@ -1,0 +1,49 @@
+import { type Box, type Outline, overlaps, ringOf } from '@apricate/server/scripts/spots/coastline';
+import type { Feature } from 'geojson';
+import GeoJSONVT, { type LegacyTile } from 'geojson-vt';
+import { LRUCache } from 'lru-cache';
+import { MAX_ZOOM, type TileAddress } from './tile-set';
+
+/** A region is a tile at every fourth zoom level, cut once for itself and the three levels below it. */
+const LEVELS_PER_REGION = 4;
+/** An island or lake under this share of a tile's width, about three pixels, is left out. */
+const SMALLEST_SHOWN = 1 / 170;
+
+function tileBox({ z, x, y }: TileAddress): Box {
+  const lon = (column: number): number => (column / 2 ** z) * 360 - 180;
+  const lat = (row: number): number =>
+    (Math.atan(Math.sinh(Math.PI * (1 - (2 * row) / 2 ** z))) * 180) / Math.PI;
+  return { west: lon(x), south: lat(y + 1), east: lon(x + 1), north: lat(y) };
+}
+
+/**
+ * Cuts tiles a region at a time. A continent has more lakes than a renderer will triangulate as holes,
+ * so each outline is a shape of its own, painted over the ones before it.
+ */
+export function createTileCutter(outlines: Outline[]): (tile: TileAddress) => LegacyTile {
+  function cutRegion(region: TileAddress): GeoJSONVT {
+    const area = tileBox(region);
+    const maxZoom = Math.min(region.z + LEVELS_PER_REGION - 1, MAX_ZOOM);
+    const smallest = (360 / 2 ** maxZoom) * SMALLEST_SHOWN;
+    const features = outlines
+      .filter((outline) => overlaps(outline, area))
+      .filter(({ west, south, east, north }) => Math.max(east - west, north - south) >= smallest)
+      .map<Feature>((outline) => ({
+        type: 'Feature',
+        properties: { isWater: outline.isWater },
+        geometry: { type: 'Polygon', coordinates: [ringOf(outline)] },
+      }));
+    return new GeoJSONVT({ type: 'FeatureCollection', features }, { maxZoom, indexMaxZoom: 0 });
+  }
+
+  const regions = new LRUCache<string, GeoJSONVT, TileAddress>({
+    max: 24,
+    memoMethod: (_key, _stale, { context }) => cutRegion(context),
+  });
+
+  return ({ z, x, y }) => {
+    const depth = z % LEVELS_PER_REGION;
+    const region = { z: z - depth, x: x >> depth, y: y >> depth };
+    return regions.memo(JSON.stringify(region), { context: region }).getTile(z, x, y) ?? { features: [] };
+  };
+}
