@@ -1,16 +1,17 @@
-import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { build } from 'esbuild';
 import manifest from '../package.json';
+import { ensurePlaceIndex } from './places/ensure-index';
 
 const root = join(import.meta.dirname, '..');
 
 /** Each becomes dist/<name>.js. */
 const entryPoints = {
   index: 'src/index.ts',
+  'scan.worker': 'src/services/scan/task.ts',
 };
 
-await rm(join(root, 'dist'), { recursive: true, force: true });
+await ensurePlaceIndex();
 await build({
   absWorkingDir: root,
   entryPoints,

@@ -18,6 +18,7 @@ const settingsSchema = z.object({
   REQUESTS_PER_MINUTE: count.default(120),
   SCANS_PER_HOUR: count.default(20),
   SPOTS_FILE: z.string().optional(),
+  SCAN_WORKERS: count.default(1),
   TRUSTED_PROXIES: z
     .string()
     .transform((list) => list.split(/[\s,]+/).filter(Boolean))

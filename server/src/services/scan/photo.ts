@@ -1,0 +1,47 @@
+import sharp, { type Sharp } from 'sharp';
+import { MAX_MEGAPIXELS } from './limits';
+import { Refusal } from './refusal';
+
+/** Eight-bit sRGB pixels, row by row. */
+export interface Photo {
+  data: Buffer;
+  width: number;
+  height: number;
+}
+
+export const BACKDROP = '#808080';
+const FORMATS = ['jpeg', 'png', 'webp'];
+const WORKING_SIDE = 1500;
+
+export function edit({ data, width, height }: Photo): Sharp {
+  return sharp(data, { raw: { width, height, channels: 3 } });
+}
+
+export async function render(image: Sharp): Promise<Photo> {
+  const { data, info } = await image.raw().toBuffer({ resolveWithObject: true });
+  return { data, width: info.width, height: info.height };
+}
+
+export function blur(photo: Photo, sigma: number): Promise<Photo> {
+  return render(edit(photo).blur({ sigma, minAmplitude: 0.05 }));
+}
+
+function unreadable(): never {
+  throw new Refusal('unreadable', 'The file is not a complete JPEG, PNG or WebP photo.');
+}
+
+/** Decodes a file to upright sRGB at working size, once its header shows that it is within the limit. */
+export async function decodePhoto(file: Uint8Array): Promise<Photo> {
+  if (file.length === 0) unreadable();
+  const image = sharp(file, { autoOrient: true, failOn: 'error', limitInputPixels: false });
+  const { format, width, height } = await image.metadata().catch(unreadable);
+  if (!FORMATS.includes(format)) unreadable();
+  if (width * height > MAX_MEGAPIXELS * 1e6) {
+    throw new Refusal('too-large', `The photo is over ${MAX_MEGAPIXELS} megapixels.`);
+  }
+  return render(
+    image
+      .flatten({ background: BACKDROP })
+      .resize(WORKING_SIDE, WORKING_SIDE, { fit: 'inside', withoutEnlargement: true }),
+  ).catch(unreadable);
+}
