@@ -1,3 +1,4 @@
+import { ensurePlaceIndex } from '@apricate/server/scripts/places/ensure-index';
 import { createLogger } from '@apricate/server/src/config/logger.config';
 import { readSettings } from '@apricate/server/src/config/settings.config';
 import { serveUntilStopped } from '@apricate/server/src/listen';
@@ -7,6 +8,7 @@ import { createOpenMeteoSource } from '@apricate/server/src/services/open-meteo.
 import { Hono } from 'hono';
 import { cors } from 'hono/cors';
 import { devNow, followAppClock } from './clock';
+import { createMapProvider } from './map';
 import { createSimulatedWeather } from './simulated-weather';
 
 const settings = readSettings({
@@ -22,9 +24,14 @@ const weather = settings.FORECAST_URL ? createOpenMeteoSource(settings, logger) 
 const services = createServices({ settings, logger, weather, now });
 const server = createServer(services);
 
+// Production gets this from the build. Here the first start makes it, and only a search waits for it.
+const placeIndex = ensurePlaceIndex();
+
 const app = new Hono();
 // The browser build of the app is served from another port.
 app.use(cors({ exposeHeaders: ['Retry-After'], maxAge: 600 }), followAppClock);
+app.use('/places', (_c, next) => placeIndex.then(next));
+app.route('/map', createMapProvider());
 // Routes that exist only in development go above this line.
 app.all('*', (c) => server.fetch(c.req.raw, c.env));
 

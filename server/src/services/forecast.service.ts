@@ -2,8 +2,8 @@ import { coarsen, type Coordinates, type Forecast, MINUTE, SECOND } from '@apric
 import { LRUCache } from 'lru-cache';
 import { ProblemError } from '../lib/problem';
 import { presentForecast } from './forecast/present';
-import type { WeatherSource } from './forecast/reading';
-import { type CachedReading, createReadingCache } from './forecast/reading-cache';
+import type { CachedReading } from './forecast/reading';
+import { createReadingCache, type ReadingSources } from './forecast/reading-cache';
 import { timeZoneAt } from './forecast/time-zone';
 
 /** `current` moves on in steps of this. Every zone's midnight falls on one. */
@@ -21,14 +21,9 @@ export interface ForecastService {
   secondsCurrent(): number;
 }
 
-interface Dependencies {
-  weather: WeatherSource;
-  now: () => number;
-}
-
-export function createForecastService(dependencies: Dependencies): ForecastService {
-  const { now } = dependencies;
-  const read = createReadingCache(dependencies);
+export function createForecastService(sources: ReadingSources): ForecastService {
+  const { now } = sources;
+  const read = createReadingCache(sources);
   const presented = new LRUCache<string, Forecast>({ max: 1000 });
 
   /** The zone is the caller's own, since a cell can straddle a border. */

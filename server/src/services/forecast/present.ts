@@ -1,7 +1,6 @@
 import { clearSkyUv, type Coordinates, type CurvePoint, type Forecast, roundUv, uvAt } from '@apricate/rules';
 import { localHours } from './local-hours';
-import type { CachedReading } from './reading-cache';
-import type { Reading } from './reading';
+import type { CachedReading, Reading } from './reading';
 import { uvOnHour, valueAt } from './resample';
 
 function sunAt({ models }: Reading, place: Coordinates, at: number): Omit<CurvePoint, 'at'> {

@@ -1,100 +1,122 @@
 import { setTimeout as delay } from 'node:timers/promises';
-import { type Coordinates, coordinatesSchema, HOUR, MINUTE, SECOND } from '@apricate/rules';
+import { type Coordinates, HOUR, MINUTE, SECOND } from '@apricate/rules';
 import { LRUCache } from 'lru-cache';
-import { z } from 'zod';
 import { ProblemError } from '../../lib/problem';
+import type { Database } from '../database.service';
 import { cellOf } from './grid';
-import { readingSchema, type WeatherSource } from './reading';
+import type { CachedReading, WeatherSource } from './reading';
 import { valueAt } from './resample';
+import { shareReadings } from './shared-readings';
 
 const MOST_CELLS = 3000;
 const FRESH_FOR = 30 * MINUTE;
 /** After a read that brought nothing better, the old reading is served this long before the next try. */
 const RETRY_AFTER = 30 * SECOND;
-/** How long a caller waits for a refresh when there is an old reading to give instead. */
+/** How long callers wait for a refresh when there is an old reading to give instead. */
 const PATIENCE = 2.5 * SECOND;
 
-export const cachedReadingSchema = z.object({
-  reading: readingSchema,
-  place: coordinatesSchema,
-  fetchedAt: z.number(),
-});
-
-export type CachedReading = z.infer<typeof cachedReadingSchema>;
-type Outcome = CachedReading | ProblemError;
-
-interface Dependencies {
+export interface ReadingSources {
   weather: WeatherSource;
+  database: Database | undefined;
   now: () => number;
 }
 
-/** What a reading is worth now: its known hours of UV over the next day, then its having recent weather. */
-function worth({ reading, fetchedAt }: CachedReading, now: number): number {
-  const hours = Array.from({ length: 24 }, (_, hour) => now + hour * HOUR);
-  const known = hours.filter((at) => reading.models.some(({ uv }) => valueAt(uv, at) !== null));
-  const hasWeather = valueAt(reading.tempC, now) !== null && now - fetchedAt < 6 * HOUR;
-  return known.length && known.length + (hasWeather ? 0.5 : 0);
+type Outcome = CachedReading | ProblemError;
+
+interface Wanted {
+  cell: string;
+  place: Coordinates;
 }
 
-/** Gives each place its cell's reading, or the reason that there is none. */
+/** What a reading is worth now: its known hours of UV over the next day, then its having recent weather. */
+function worth(cached: CachedReading | undefined, now: number): number {
+  if (!cached) return 0;
+  const { models, tempC } = cached.reading;
+  const hours = Array.from({ length: 24 }, (_, hour) => now + hour * HOUR);
+  const known = hours.filter((at) => models.some(({ uv }) => valueAt(uv, at) !== null)).length;
+  const hasWeather = valueAt(tempC, now) !== null && now - cached.fetchedAt < 6 * HOUR;
+  return known > 0 && hasWeather ? known + 0.5 : known;
+}
+
+/**
+ * Gives each place its cell's reading, or the reason that there is none. A cell is read at the place that
+ * first asks for it: its centre may be up a mountain or out at sea, with another temperature.
+ */
 export function createReadingCache({
   weather,
+  database,
   now,
-}: Dependencies): (places: Coordinates[]) => Promise<Outcome[]> {
+}: ReadingSources): (places: Coordinates[]) => Promise<Outcome[]> {
   const cells = new LRUCache<string, { cached: CachedReading; triedAt: number }>({ max: MOST_CELLS });
-  const refreshing = new Map<string, Promise<ProblemError | null>>();
+  const shared = database && shareReadings(database);
+  const refreshes = new Map<string, { done: Promise<unknown>; doneOrLate: Promise<unknown> }>();
   const within = (since: number, span: number): boolean => since <= now() && now() < since + span;
 
-  function needsRefresh(cell: string): boolean {
+  function isDue({ cell }: Wanted): boolean {
     const entry = cells.get(cell);
     return !entry || !(within(entry.cached.fetchedAt, FRESH_FOR) || within(entry.triedAt, RETRY_AFTER));
   }
 
-  /** Keeps the better of a cell's reading and a new one, and neither if it says nothing of the next day. */
-  function keep(cell: string, offered: CachedReading | undefined): void {
-    const old = cells.get(cell)?.cached;
-    const cached = offered && (!old || worth(offered, now()) >= worth(old, now())) ? offered : old;
-    if (cached && worth(cached, now()) > 0) cells.set(cell, { cached, triedAt: now() });
+  /** Takes a reading unless the cell holds a better one. */
+  function accept(cell: string, cached: CachedReading): boolean {
+    const offered = worth(cached, now());
+    if (offered === 0 || offered < worth(cells.get(cell)?.cached, now())) return false;
+    cells.set(cell, { cached, triedAt: cached.fetchedAt });
+    return true;
+  }
+
+  async function takeShared(wanted: Wanted[]): Promise<void> {
+    const rows = await shared?.get(wanted.map(({ cell }) => cell));
+    wanted.forEach(({ cell }, index) => {
+      const row = rows?.[index];
+      if (row && row.fetchedAt > (cells.get(cell)?.cached.fetchedAt ?? 0)) accept(cell, row);
+    });
+  }
+
+  async function readSource(wanted: Wanted[]): Promise<void> {
+    if (wanted.length === 0) return;
+    const readings = await weather.read(wanted.map(({ place }) => place));
+    const accepted = wanted.flatMap(({ cell, place }, index) => {
+      const reading = readings[index];
+      const cached = reading && { reading, place, fetchedAt: now() };
+      return cached && accept(cell, cached) ? [{ cell, cached }] : [];
+    });
+    await shared?.set(accepted);
+  }
+
+  function finish({ cell }: Wanted): void {
+    refreshes.delete(cell);
+    const entry = cells.get(cell);
+    if (entry && worth(entry.cached, now()) > 0) entry.triedAt = now();
     else cells.delete(cell);
   }
 
-  async function refresh(wanted: [cell: string, place: Coordinates][]): Promise<ProblemError | null> {
-    try {
-      const readings = await weather.read(wanted.map(([, place]) => place));
-      wanted.forEach(([cell, place], index) => {
-        const reading = readings[index];
-        keep(cell, reading ? { reading, place, fetchedAt: now() } : undefined);
-      });
-      return null;
-    } catch (error) {
-      for (const [cell] of wanted) keep(cell, undefined);
-      return error instanceof ProblemError ? error : null;
-    }
+  function refresh(wanted: Wanted[]): void {
+    const done = takeShared(wanted)
+      .then(() => readSource(wanted.filter(isDue)))
+      .catch((failure: unknown) => failure)
+      .finally(() => wanted.forEach(finish));
+    const doneOrLate = Promise.race([done, delay(PATIENCE, undefined, { ref: false })]);
+    for (const { cell } of wanted) refreshes.set(cell, { done, doneOrLate });
   }
 
-  async function outcome(cell: string): Promise<Outcome> {
-    const refresh = refreshing.get(cell);
-    const old = cells.get(cell)?.cached;
-    const hasFallback = refresh && old && worth(old, now()) > 0;
-    const failure = await (hasFallback
-      ? Promise.race([refresh, delay(PATIENCE, null, { ref: false })])
-      : refresh);
-    return (
-      cells.get(cell)?.cached ?? failure ?? new ProblemError(502, 'The weather source gave no forecast.')
-    );
+  async function outcome({ cell }: Wanted): Promise<Outcome> {
+    const underWay = refreshes.get(cell);
+    const failure =
+      underWay && (await (worth(cells.get(cell)?.cached, now()) > 0 ? underWay.doneOrLate : underWay.done));
+    const cached = cells.get(cell)?.cached;
+    if (cached) return cached;
+    return failure instanceof ProblemError
+      ? failure
+      : new ProblemError(502, 'The weather source gave no forecast.');
   }
 
   return (places) => {
-    const wanted = new Map<string, Coordinates>();
-    const keys = places.map((place) => {
-      const cell = cellOf(place);
-      if (!wanted.has(cell) && !refreshing.has(cell) && needsRefresh(cell)) wanted.set(cell, place);
-      return cell;
-    });
-    if (wanted.size > 0) {
-      const batch = refresh([...wanted]).finally(() => wanted.forEach((_, cell) => refreshing.delete(cell)));
-      for (const cell of wanted.keys()) refreshing.set(cell, batch);
-    }
-    return Promise.all(keys.map(outcome));
+    const wanted = places.map((place) => ({ cell: cellOf(place), place }));
+    const due = wanted
+      .filter((each) => !refreshes.has(each.cell) && isDue(each))
+      .filter(({ cell }, index, all) => all.findIndex((each) => each.cell === cell) === index);
+    if (due.length > 0) refresh(due);
+    return Promise.all(wanted.map(outcome));
   };
 }

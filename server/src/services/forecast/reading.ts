@@ -1,11 +1,11 @@
-import type { Coordinates } from '@apricate/rules';
+import { type Coordinates, coordinatesSchema } from '@apricate/rules';
 import { z } from 'zod';
 
 /** Values an hour apart, each describing its own instant. Null is unknown. */
 const seriesSchema = z.object({ from: z.number(), values: z.array(z.number().nullable()) });
 
 /** What any weather source is converted to. It knows no time zone. */
-export const readingSchema = z.object({
+const readingSchema = z.object({
   /** The credit line. */
   source: z.string(),
   /** Best model first: each hour takes the first that knows it. */
@@ -14,6 +14,13 @@ export const readingSchema = z.object({
   cloudPct: seriesSchema,
 });
 
+export const cachedReadingSchema = z.object({
+  reading: readingSchema,
+  place: coordinatesSchema,
+  fetchedAt: z.number(),
+});
+
+export type CachedReading = z.infer<typeof cachedReadingSchema>;
 export type Series = z.infer<typeof seriesSchema>;
 export type Reading = z.infer<typeof readingSchema>;
 

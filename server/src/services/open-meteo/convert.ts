@@ -1,4 +1,4 @@
-import { cleanUv, HOUR, SECOND } from '@apricate/rules';
+import { cleanCurve, cleanUv, HOUR, SECOND } from '@apricate/rules';
 import { z } from 'zod';
 import type { Reading, Series } from '../forecast/reading';
 
@@ -37,27 +37,41 @@ export function parseReply(body: unknown, places: number): Columns[] {
   return locations.map(({ hourly }) => hourly);
 }
 
-type Clean = (value: number | null) => number | null;
+type Values = Series['values'];
 
-function series(columns: Columns | undefined, name: keyof Columns, clean: Clean, shift: number = 0): Series {
-  return { from: (columns?.time[0] ?? 0) * SECOND + shift, values: columns?.[name]?.map(clean) ?? [] };
+function series(
+  columns: Columns | undefined,
+  name: keyof Columns,
+  clean: (values: Values) => Values,
+  shift: number = 0,
+): Series {
+  return { from: (columns?.time[0] ?? 0) * SECOND + shift, values: clean(columns?.[name] ?? []) };
 }
 
-function between(min: number, max: number): Clean {
-  return (value) => (value !== null && value >= min && value <= max ? value : null);
+function between(min: number, max: number): (values: Values) => Values {
+  return (values) => values.map((value) => (value !== null && value >= min && value <= max ? value : null));
 }
 
-function uvModel(columns: Columns | undefined, shift: number): Reading['models'] {
-  const uv = series(columns, 'uv_index', cleanUv, shift);
-  const uvClear = series(columns, 'uv_index_clear_sky', cleanUv, shift);
+/** A single missing hour is filled here, since on the place's hours it would become a gap of two. */
+function withoutSingleGaps(values: Values): Values {
+  return cleanCurve(values.map((uv, at) => ({ at, uv, uvClear: null }))).map(({ uv }) => uv);
+}
+
+function uvModel(
+  columns: Columns | undefined,
+  clean: (values: Values) => Values,
+  shift: number,
+): Reading['models'] {
+  const uv = series(columns, 'uv_index', clean, shift);
+  const uvClear = series(columns, 'uv_index_clear_sky', clean, shift);
   return uv.values.some((value) => value !== null) ? [{ uv, uvClear }] : [];
 }
 
 /** One place's replies as a reading, or null when neither holds any UV. */
 export function toReading(gfs: Columns | undefined, cams: Columns | undefined): Reading | null {
   // CAMS gives the value at each instant. GFS gives the mean of the hour before, which belongs at its middle.
-  const camsModel = uvModel(cams, 0);
-  const models = [...camsModel, ...uvModel(gfs, -HOUR / 2)];
+  const camsModel = uvModel(cams, (values) => values.map(cleanUv), 0);
+  const models = [...camsModel, ...uvModel(gfs, withoutSingleGaps, -HOUR / 2)];
   if (models.length === 0) return null;
   return {
     source: camsModel.length > 0 ? `${WEATHER_CREDIT}, ${CAMS_CREDIT}` : WEATHER_CREDIT,

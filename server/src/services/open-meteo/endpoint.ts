@@ -80,14 +80,14 @@ export function createEndpoint({
     url.pathname = url.pathname.replace(/(\/v1(\/forecast|\/air-quality)?)?\/?$/, `/v1/${name}`);
     for (const [key, value] of Object.entries(query)) url.searchParams.set(key, value);
     const signal = AbortSignal.timeout(timeoutMs);
-    const request = async (): Promise<string> => {
+    const request = async (): Promise<ReturnType<typeof parse>> => {
       const response = await fetch(url, { signal });
       const body = await response.text();
       if (!response.ok) throw new StatusError(response.status);
-      return body;
+      return parse(JSON.parse(body));
     };
     try {
-      return parse(JSON.parse(await queue.execute(() => pauses.execute(request), signal)));
+      return await queue.execute(() => pauses.execute(request), signal);
     } catch (error) {
       if (!isBrokenCircuitError(error))
         logger.warn({ endpoint: name, cause: describe(error) }, 'weather read failed');
