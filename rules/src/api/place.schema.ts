@@ -41,3 +41,12 @@ export type Spot = z.infer<typeof spotSchema>;
 export function coarsen({ lat, lon }: Coordinates): Coordinates {
   return { lat: Number(lat.toFixed(2)), lon: Number(lon.toFixed(2)) };
 }
+
+/** The great-circle distance. */
+export function distanceKm(a: Coordinates, b: Coordinates): number {
+  const rad = Math.PI / 180;
+  const haversine = (degrees: number): number => Math.sin((degrees * rad) / 2) ** 2;
+  const h =
+    haversine(b.lat - a.lat) + Math.cos(a.lat * rad) * Math.cos(b.lat * rad) * haversine(b.lon - a.lon);
+  return 2 * 6371 * Math.asin(Math.sqrt(Math.min(1, h)));
+}

@@ -1,7 +1,7 @@
 import type { ForecastHour } from '../api';
 import { MINUTE, type Span } from '../time';
 import { PROTECT_FROM_UV } from './bands';
-import { type Curve, highestUv, knownUntil, spansBetween } from './curve';
+import { type Curve, highestUv, knownUntil, slopes, spansBetween } from './curve';
 import type { OutlookDay } from './outlook';
 
 export const WINDOW_UV = { low: 3, high: 6 } as const;
@@ -50,4 +50,12 @@ export function protectionHours(curve: Curve, day: Span): Span | null {
   const [first, last] = [spans[0], spans.at(-1)];
   if (!first || !last) return null;
   return { from: Math.floor(first.from / MINUTE) * MINUTE, to: Math.ceil(last.to / MINUTE) * MINUTE };
+}
+
+/** The end of the daylight under way or next to come, or Infinity if the curve ends first. Cloud is not dusk. */
+export function sundown(curve: Curve, from: number): number {
+  const dusk = slopes(curve, { from, to: Infinity }, 'uvClear').find(
+    ({ uvFrom, uvTo }) => uvFrom > 0 && uvTo < 1e-9,
+  );
+  return dusk?.to ?? Infinity;
 }

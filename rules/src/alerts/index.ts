@@ -1,0 +1,3 @@
+export * from './alert';
+export type { MergedAlert } from './merge';
+export * from './wanted';

@@ -1,0 +1,6 @@
+export * from './breaks';
+export * from './lifecycle';
+export * from './progress';
+export * from './session.schema';
+export * from './totals';
+export * from './start';
