@@ -1,0 +1,30 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabRoutes = Record<'Today' | 'Log' | 'VitaminD' | 'Settings', undefined>;
+
+export type Routes = {
+  Onboarding: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  /** With `keep`, a place that is picked is saved and Today stays where it is. */
+  Places: { keep?: boolean } | undefined;
+  Week: { placeId?: string } | undefined;
+  /** `minutes` is the longest countdown wanted. */
+  SessionSetup: { minutes?: number; type?: 'sunbed' } | undefined;
+  Timer: undefined;
+  Limits: undefined;
+  Profile: undefined;
+  Disclaimer: undefined;
+  Privacy: undefined;
+  Credits: undefined;
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- how React Navigation learns the routes
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends Routes {}
+  }
+}

@@ -1,0 +1,45 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useStore } from 'zustand';
+import type { Routes } from '@/lib/routes';
+import { CreditsScreen } from '@/screens/app/about/Credits.screen';
+import { DisclaimerScreen } from '@/screens/app/about/Disclaimer.screen';
+import { LimitsScreen } from '@/screens/app/about/Limits.screen';
+import { PrivacyScreen } from '@/screens/app/about/Privacy.screen';
+import { PlacesScreen } from '@/screens/app/places/Places.screen';
+import { SetupScreen } from '@/screens/app/session/Setup.screen';
+import { SessionScreen } from '@/screens/app/session/Session.screen';
+import { ProfileScreen } from '@/screens/app/settings/Profile.screen';
+import { WeekScreen } from '@/screens/app/week/Week.screen';
+import { OnboardingScreen } from '@/screens/onboarding/Onboarding.screen';
+import { useStores } from '@/stores/hooks';
+import { MainTabs } from './MainTabs';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+/** Until onboarding is finished no other screen exists, so no link can reach one. Each loads on first use. */
+export function RootStack(): ReactNode {
+  const onboarded = useStore(useStores().profile, (profile) => profile !== null);
+  const animation = useReducedMotion() ? 'none' : 'default';
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+      {onboarded ? (
+        <>
+          <Stack.Screen name="Tabs" component={MainTabs} />
+          <Stack.Screen name="Places" getComponent={() => PlacesScreen} />
+          <Stack.Screen name="Week" getComponent={() => WeekScreen} />
+          <Stack.Screen name="SessionSetup" getComponent={() => SetupScreen} />
+          <Stack.Screen name="Timer" getComponent={() => SessionScreen} />
+          <Stack.Screen name="Profile" getComponent={() => ProfileScreen} />
+          <Stack.Screen name="Disclaimer" getComponent={() => DisclaimerScreen} />
+          <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
+          <Stack.Screen name="Credits" getComponent={() => CreditsScreen} />
+        </>
+      ) : (
+        <Stack.Screen name="Onboarding" getComponent={() => OnboardingScreen} />
+      )}
+      <Stack.Screen name="Limits" navigationKey={String(onboarded)} getComponent={() => LimitsScreen} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import { dayAt } from '@apricate/rules';
+import BedSingle from 'lucide-react-native/icons/bed-single';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import type { ReactNode } from 'react';
+import { ForecastCredit } from '@/components/ForecastCredit';
+import { ForecastPending } from '@/components/ForecastPending';
+import { Row, RowGroup } from '@/components/Rows';
+import { UnsavedNotice } from '@/components/UnsavedNotice';
+import { NoPlace } from '@/components/NoPlace';
+import { TabLayout } from '@/layouts/Tab.layout';
+import { useForecast, useNow, usePlace, useStores } from '@/stores/hooks';
+import { ConditionsCard } from './components/ConditionsCard';
+import { HoursCard } from './components/HoursCard';
+import { LiveSessionCard } from './components/LiveSessionCard';
+import { OutsideActions } from './components/OutsideActions';
+import { PlaceButton } from './components/PlaceButton';
+import { ProtectionCard } from './components/ProtectionCard';
+import { SkyCard } from './components/SkyCard';
+import { StaleNotices } from './components/StaleNotices';
+
+export function TodayScreen(): ReactNode {
+  const { forecasts, places } = useStores();
+  const { navigate } = useNavigation();
+  const [place, now] = [usePlace(), useNow()];
+  const { outlook } = useForecast(place);
+  const day = outlook && dayAt(outlook, now);
+  const refresh = (): Promise<unknown> =>
+    Promise.all([places.locate(), place && forecasts.refresh(place, 0)]);
+
+  return (
+    <TabLayout title="Apricate" aside={<PlaceButton />} onRefresh={refresh}>
+      <LiveSessionCard />
+      <UnsavedNotice />
+      {!place && <NoPlace />}
+      {place && !day && <ForecastPending place={place} />}
+      {place && day && (
+        <>
+          <SkyCard place={place} outlook={outlook} day={day} />
+          <OutsideActions outlook={outlook} />
+          <StaleNotices place={place} outlook={outlook} />
+          <ConditionsCard outlook={outlook} day={day} />
+          <HoursCard outlook={outlook} day={day} />
+          <ProtectionCard outlook={outlook} day={day} />
+        </>
+      )}
+      <RowGroup>
+        {day && <Row icon={CalendarDays} title="The week ahead" onPress={() => navigate('Week')} />}
+        <Row
+          icon={BedSingle}
+          title="Time a sunbed session"
+          onPress={() => navigate('SessionSetup', { type: 'sunbed' })}
+        />
+      </RowGroup>
+      {day && <ForecastCredit outlook={outlook} />}
+    </TabLayout>
+  );
+}

@@ -1,0 +1,113 @@
+import {
+  bestWindow,
+  conditionsAt,
+  noWindowReason,
+  type Place,
+  placeClock,
+  placeSpan,
+  sunHeight,
+  UV_BANDS,
+  uvBand,
+  uvLabel,
+} from '@apricate/rules';
+import { useNavigation } from '@react-navigation/native';
+import Play from 'lucide-react-native/icons/play';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { BandChip } from '@/components/BandChip';
+import { zoneLabel } from '@/components/ForecastCredit';
+import { PillButton } from '@/components/PillButton';
+import { Sky } from '@/components/Sky';
+import { Text } from '@/components/Text';
+import { spfLabel } from '@/lib/format';
+import { BLOCK_TEXTS, NO_WINDOW_TEXTS, useOffer } from '@/lib/offer';
+import { useHour12, useLiveSession, useNow, useProfile } from '@/stores/hooks';
+import type { TodayProps } from './today';
+
+function Answer({ label, value, note }: { label: string; value: string; note: string }): ReactNode {
+  return (
+    <View accessible role="group" aria-label={`${label}: ${value}. ${note}`} className="max-w-full grow">
+      <Text variant="label" className="text-white/85">
+        {label}
+      </Text>
+      <Text variant="figure" className="text-xl text-white">
+        {value}
+      </Text>
+      <Text variant="note" className="text-white/90">
+        {note}
+      </Text>
+    </View>
+  );
+}
+
+function BestTime({ outlook, day }: TodayProps): ReactNode {
+  const [now, hour12] = [useNow(), useHour12()];
+  const best = bestWindow(outlook.curve, day, now);
+  const label = 'Best tan window';
+  if (!best) {
+    return (
+      <Answer
+        label={label}
+        value="No safe window today"
+        note={NO_WINDOW_TEXTS[noWindowReason(outlook.curve, day, now)]}
+      />
+    );
+  }
+  const value =
+    best.from <= now ? `Now–${placeClock(outlook, best.to, hour12)}` : placeSpan(outlook, best, hour12);
+  return <Answer label={label} value={value} note={zoneLabel(outlook, now) ?? 'UV from 3 to 6'} />;
+}
+
+/** Answers at a glance: can I go out now, for how long, and when is best? */
+export function SkyCard({ place, outlook, day }: TodayProps & { place: Place }): ReactNode {
+  const { navigate } = useNavigation();
+  const [now, { defaultSpf }] = [useNow(), useProfile()];
+  const { block, minutes } = useOffer(defaultSpf);
+  const underWay = useLiveSession()?.end === null;
+  const { uv, uvClear, cloudPct } = conditionsAt(outlook, now);
+  const spoken = uv === null ? 'unknown' : `${uvLabel(uv)}, ${UV_BANDS[uvBand(uv)].label}`;
+  // Where the forecast has UV, the sun is up, whatever the geometry says.
+  const height = Math.max(sunHeight(place, now), uvClear ? Math.min(1, uvClear / 12) : -1);
+
+  return (
+    <View className="gap-4 overflow-hidden rounded-3xl bg-[#0b55b4] p-3">
+      <Sky sunHeight={height} cloudPct={cloudPct ?? 0} />
+      <View accessible role="group" aria-label={`UV index ${spoken}`} className="items-start px-2 pt-2">
+        <Text variant="label" className="text-white">
+          UV index now
+        </Text>
+        <Text variant="display" className="text-[88px] leading-[96px] text-white">
+          {uvLabel(uv)}
+        </Text>
+        {uv !== null && <BandChip uv={uv} large />}
+      </View>
+      <View className="gap-3 rounded-[20px] bg-[#04102c]/55 p-3.5">
+        <View className="flex-row flex-wrap gap-3">
+          {!underWay && (
+            <Answer
+              label="Safe in the sun"
+              value={block ? 'Not now' : `${minutes} min`}
+              note={
+                block
+                  ? BLOCK_TEXTS[block].title
+                  : defaultSpf
+                    ? `With ${spfLabel(defaultSpf)}`
+                    : 'Without sunscreen'
+              }
+            />
+          )}
+          <BestTime outlook={outlook} day={day} />
+        </View>
+        {!underWay && (
+          <PillButton
+            label="Start session"
+            icon={Play}
+            large
+            disabled={block === 'too-strong'}
+            onPress={() => navigate('SessionSetup')}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
