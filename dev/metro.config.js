@@ -1,0 +1,3 @@
+const { createMetroConfig } = require('@apricate/app/metro.shared');
+
+module.exports = createMetroConfig(__dirname);
