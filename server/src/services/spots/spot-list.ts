@@ -1,6 +1,6 @@
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { join } from 'node:path';
+import { join, resolve } from 'node:path';
 import { spotSchema } from '@apricate/rules';
 import { parse } from 'csv-parse/sync';
 import { z } from 'zod';
@@ -24,6 +24,11 @@ export const listedSpotSchema = z.object({
 });
 
 export type ListedSpot = z.infer<typeof listedSpotSchema>;
+
+/** npm runs a script in its package's folder. A relative path means the folder where the command was typed. */
+export function typedPath(path: string): string {
+  return resolve(process.env.INIT_CWD ?? '', path);
+}
 
 export function starterFiles(): string[] {
   return readdirSync(STARTER_FOLDER)
@@ -53,5 +58,5 @@ export function readStarterList(): ListedSpot[] {
 /** The list to serve: the file that SPOTS_FILE names, or else the last import, or else the starter list. */
 export function readSpotList(spotsFile: string | undefined): ListedSpot[] {
   const file = spotsFile ?? (existsSync(IMPORTED_FILE) ? IMPORTED_FILE : undefined);
-  return file ? readListFile(file, listedSpotSchema) : readStarterList();
+  return file ? readListFile(typedPath(file), listedSpotSchema) : readStarterList();
 }
