@@ -12,6 +12,7 @@ export type Routes = {
   /** `minutes` is the longest countdown wanted. */
   SessionSetup: { minutes?: number; type?: 'sunbed' } | undefined;
   Timer: undefined;
+  Spots: undefined;
   Limits: undefined;
   Profile: undefined;
   Disclaimer: undefined;
