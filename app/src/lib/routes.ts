@@ -18,6 +18,11 @@ export type Routes = {
   Disclaimer: undefined;
   Privacy: undefined;
   Credits: undefined;
+  Scan: undefined;
+  NewScan: undefined;
+  ScanResult: { id: string };
+  /** Opens on this scan and the one before it, or else on the latest two. */
+  CompareScans: { id?: string } | undefined;
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
