@@ -1,0 +1,18 @@
+import type { Ports } from '@/ports';
+import { createApi } from './api.service';
+import { device, systemClock } from './device.service';
+import { locator } from './location.service';
+import { createNotifier } from './notifier.service';
+import { createStorage } from './storage.service';
+
+/** The real services of a phone, for the release entry and the dev entry alike. */
+export function createPhonePorts(apiUrl: string): Ports {
+  return {
+    clock: systemClock,
+    storage: createStorage(),
+    connect: (installId) => createApi(apiUrl, installId),
+    notifier: createNotifier(),
+    locator,
+    device,
+  };
+}
