@@ -6,6 +6,7 @@ import bold from '@/assets/fonts/Figtree-Bold.ttf';
 import medium from '@/assets/fonts/Figtree-Medium.ttf';
 import regular from '@/assets/fonts/Figtree-Regular.ttf';
 import semibold from '@/assets/fonts/Figtree-SemiBold.ttf';
+import { billing, storeAccount } from './browser/billing';
 import { Desk } from './browser/Desk';
 import { inbox, moveClock, notifier, now, world } from './browser/world';
 
@@ -26,6 +27,8 @@ const controls = {
   notifier,
   now,
   moveClock,
+  billing,
+  storeAccount,
 };
 
 Object.assign(window, { dev: controls });

@@ -1,6 +1,8 @@
 import type {
   Alert,
+  BillingPlan,
   Coordinates,
+  Entitlement,
   Forecast,
   PlaceMatch,
   ScanRefusal,
@@ -69,6 +71,21 @@ export interface Locator {
   position(): Promise<Coordinates>;
 }
 
+export type PhotoSource = 'camera' | 'gallery';
+export type PickOutcome = 'picked' | 'cancelled' | 'denied';
+
+/** The scans' photos, each under its scan's id. One that is not there reads as null. */
+export interface Photos {
+  /** Keeps what the person picks as a JPEG of at most 1600 pixels a side, without its EXIF. */
+  pick(source: PhotoSource, id: string): Promise<PickOutcome>;
+  /** For an `Image`. It holds until the app is closed. */
+  uri(id: string): Promise<string | null>;
+  read(id: string): Promise<Blob | null>;
+  remove(id: string): Promise<void>;
+  /** Also removes what the picker left behind. */
+  clear(): Promise<void>;
+}
+
 export interface Device {
   /** The phone's own habits for times and temperatures. */
   habits(): { hour12: boolean; unitsTemp: 'C' | 'F' };
@@ -78,6 +95,36 @@ export interface Device {
   openSettings(): void;
 }
 
+export interface PlanPrice {
+  plan: BillingPlan;
+  /** As the store words it, such as "£29.99". */
+  price: string;
+  /** The same as a number, to compare plans. */
+  amount: number;
+  /** Zero where this account gets no trial. */
+  trialDays: number;
+}
+
+/** `pending` is a payment that awaits approval, by a parent or a bank. */
+export type BillingFault = 'cancelled' | 'pending' | 'unreachable' | 'failed';
+
+export class BillingError extends Error {
+  readonly fault: BillingFault;
+
+  constructor(fault: BillingFault) {
+    super(`The app store did not complete this: ${fault}`);
+    this.fault = fault;
+  }
+}
+
+/** The app store's subscriptions. Every call rejects with a BillingError. */
+export interface Billing {
+  getPlans(): Promise<PlanPrice[]>;
+  purchase(plan: BillingPlan): Promise<Entitlement>;
+  restore(): Promise<Entitlement>;
+  getEntitlement(): Promise<Entitlement>;
+}
+
 /** Everything that the app needs from outside. An entry point builds these and hands them in. */
 export interface Ports {
   clock: Clock;
@@ -85,5 +132,8 @@ export interface Ports {
   connect(installId: () => string): Api;
   notifier: Notifier;
   locator: Locator;
+  photos: Photos;
   device: Device;
+  /** Without it nothing can be bought, and nothing is granted. */
+  billing?: Billing;
 }

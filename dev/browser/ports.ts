@@ -3,6 +3,8 @@ import { createApi, type Send } from '@/services/api.service';
 import { device, systemClock } from '@/services/device.service';
 import { createStorage } from '@/services/storage.service';
 import { createFakeServer } from '../stand-ins/fake-server';
+import { billing } from './billing';
+import { photos } from './photos';
 import { notifier, now, world } from './world';
 
 const send: Send = async (url, init) => {
@@ -39,6 +41,8 @@ export const ports: Ports = {
   connect: (installId) => createApi(world.getState().apiUrl, installId, send),
   notifier,
   locator,
+  photos,
+  billing,
   device: {
     ...device,
     isActive: () => world.getState().app === 'open',

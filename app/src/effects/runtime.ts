@@ -7,10 +7,17 @@ import { alertsEffect } from './alerts.effect';
 import type { Effect } from './effect';
 import { forecastEffect, refreshForecasts, rereadEffect } from './forecast.effect';
 import { followForeground } from './foreground';
+import { premiumEffect } from './premium.effect';
 import { sessionEffect } from './session.effect';
 
 /** In the order in which a change flows through them. */
-const EFFECTS: ((stores: Stores) => Effect)[] = [forecastEffect, rereadEffect, sessionEffect, alertsEffect];
+const EFFECTS: ((stores: Stores) => Effect)[] = [
+  premiumEffect,
+  forecastEffect,
+  rereadEffect,
+  sessionEffect,
+  alertsEffect,
+];
 
 interface RuntimeState {
   /** Null when the stored data is of a newer format. Then nothing reads, writes or schedules. */
@@ -48,7 +55,7 @@ export function createRuntime(ports: Ports): Runtime {
     await stop();
     try {
       ports.storage.clear();
-      await Promise.all([ports.notifier.cancelAll()]);
+      await Promise.all([ports.notifier.cancelAll(), ports.photos.clear()]);
     } finally {
       start();
     }

@@ -6,7 +6,9 @@ import { type ClockStore, createClockStore } from './clock.store';
 import { createForecastStore, type ForecastStore } from './forecast.store';
 import { createLogStore, type LogStore } from './log.store';
 import { createPlacesStore, type PlacesStore } from './places.store';
+import { createPremiumStore, type PremiumStore } from './premium.store';
 import { openRecords, type Records } from './records';
+import { createScansStore, type ScansStore } from './scans.store';
 import { createSessionStore, type SessionStore } from './session.store';
 import { stored, type Stored } from './stored';
 import { createSunscreenStore, type SunscreenStore } from './sunscreen.store';
@@ -24,6 +26,8 @@ export interface Stores {
   sunscreen: SunscreenStore;
   session: SessionStore;
   alerts: AlertsStore;
+  scans: ScansStore;
+  premium: PremiumStore;
   /** Removes all that the app holds, and starts again from onboarding with new stores. */
   deleteAll(): Promise<void>;
 }
@@ -64,6 +68,8 @@ export function createStores(ports: Ports, deleteAll: () => Promise<void>): Stor
     sunscreen,
     session,
     alerts: createAlertsStore(records, ports.notifier, clock),
+    premium: createPremiumStore(records, clock, ports.billing),
+    scans: createScansStore(records, api, clock, ports),
     deleteAll,
   };
 }
