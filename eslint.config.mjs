@@ -27,6 +27,7 @@ export default defineConfig(
       'max-lines': ['error', 300],
     },
   },
+  { files: ['**/*.{js,cjs}'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['**/*.{ts,tsx}'],
     rules: {

@@ -10,7 +10,6 @@ import {
   uvLabel,
 } from '@apricate/rules';
 import { useThemeColor } from 'heroui-native/hooks';
-import { cn } from 'heroui-native/utils';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactNode, useState } from 'react';
