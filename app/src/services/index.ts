@@ -3,6 +3,7 @@ import { createApi } from './api.service';
 import { device, systemClock } from './device.service';
 import { locator } from './location.service';
 import { createNotifier } from './notifier.service';
+import { photos } from './photos.service';
 import { createStorage } from './storage.service';
 
 /** The real services of a phone, for the release entry and the dev entry alike. */
@@ -13,6 +14,7 @@ export function createPhonePorts(apiUrl: string): Ports {
     connect: (installId) => createApi(apiUrl, installId),
     notifier: createNotifier(),
     locator,
+    photos,
     device,
   };
 }

@@ -1,1 +1,3 @@
+export * from './compare';
 export * from './noise';
+export * from './scan.schema';
