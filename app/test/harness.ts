@@ -6,6 +6,7 @@ import { ApiError } from '@/ports';
 import { pinnedForecast } from '../../dev/stand-ins/fake-server';
 import { createMemoryNotifier, EMPTY_INBOX } from '../../dev/stand-ins/memory-notifier';
 import { at, PROFILE } from '../../rules/test/samples';
+import { memoryPhotos } from './memory-photos';
 
 export { at, BEACH, PROFILE } from '../../rules/test/samples';
 
@@ -81,6 +82,7 @@ export async function openPhone({
       onActiveChange: active.subscribe,
       openSettings() {},
     },
+    photos: memoryPhotos(),
     ...extraPorts,
   };
 

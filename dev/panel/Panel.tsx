@@ -1,17 +1,21 @@
 import './panel.css';
 import type { ReactNode } from 'react';
 import { AlertsSection } from './AlertsSection';
+import { CameraSection } from './CameraSection';
 import { ClockSection } from './ClockSection';
+import { MapsSection } from './MapsSection';
 import { PhoneSection } from './PhoneSection';
 import { WeatherSection } from './WeatherSection';
 
 export function Panel(): ReactNode {
   return (
     <aside className="panel" aria-label="Dev panel">
+      <MapsSection />
       <ClockSection />
       <WeatherSection />
       <AlertsSection />
       <PhoneSection />
+      <CameraSection />
     </aside>
   );
 }

@@ -8,9 +8,15 @@ import { DisclaimerScreen } from '@/screens/app/about/Disclaimer.screen';
 import { LimitsScreen } from '@/screens/app/about/Limits.screen';
 import { PrivacyScreen } from '@/screens/app/about/Privacy.screen';
 import { PlacesScreen } from '@/screens/app/places/Places.screen';
+import { CompareScansScreen } from '@/screens/app/scan/Compare.screen';
+import { NewScanScreen } from '@/screens/app/scan/NewScan.screen';
+import { ScanResultScreen } from '@/screens/app/scan/Result.screen';
+import { ScanScreen } from '@/screens/app/scan/Scan.screen';
 import { SetupScreen } from '@/screens/app/session/Setup.screen';
 import { SessionScreen } from '@/screens/app/session/Session.screen';
 import { ProfileScreen } from '@/screens/app/settings/Profile.screen';
+import { SpotScreen } from '@/screens/app/spots/Spot.screen';
+import { SpotsScreen } from '@/screens/app/spots/Spots.screen';
 import { WeekScreen } from '@/screens/app/week/Week.screen';
 import { OnboardingScreen } from '@/screens/onboarding/Onboarding.screen';
 import { useStores } from '@/stores/hooks';
@@ -31,6 +37,12 @@ export function RootStack(): ReactNode {
           <Stack.Screen name="Week" getComponent={() => WeekScreen} />
           <Stack.Screen name="SessionSetup" getComponent={() => SetupScreen} />
           <Stack.Screen name="Timer" getComponent={() => SessionScreen} />
+          <Stack.Screen name="Spots" getComponent={() => SpotsScreen} />
+          <Stack.Screen name="Spot" getComponent={() => SpotScreen} />
+          <Stack.Screen name="Scan" getComponent={() => ScanScreen} />
+          <Stack.Screen name="NewScan" getComponent={() => NewScanScreen} />
+          <Stack.Screen name="ScanResult" getComponent={() => ScanResultScreen} />
+          <Stack.Screen name="CompareScans" getComponent={() => CompareScansScreen} />
           <Stack.Screen name="Profile" getComponent={() => ProfileScreen} />
           <Stack.Screen name="Disclaimer" getComponent={() => DisclaimerScreen} />
           <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />

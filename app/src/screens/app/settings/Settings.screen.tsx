@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { LimitsRow } from '@/components/Disclaimer';
 import { Row, RowGroup } from '@/components/Rows';
 import { TabLayout } from '@/layouts/Tab.layout';
+import { ConsentRow } from '../scan/components/ConsentRow';
 import { AlertSettings } from './components/AlertSettings';
 import { DeleteAll } from './components/DeleteAll';
 import { Preferences } from './components/Preferences';
@@ -18,6 +19,7 @@ export function SettingsScreen(): ReactNode {
       <ProfileCard />
       <Preferences />
       <AlertSettings />
+      <ConsentRow />
       <RowGroup title="About">
         <LimitsRow />
         <Row icon={Info} title="Disclaimer" onPress={() => navigate('Disclaimer')} />
