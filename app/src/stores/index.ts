@@ -1,4 +1,4 @@
-import { type Profile, profileSchema } from '@apricate/rules';
+import { type Plan, planSchema, type Profile, profileSchema } from '@apricate/rules';
 import { z } from 'zod';
 import type { Api, Ports } from '@/ports';
 import { type AlertsStore, createAlertsStore } from './alerts.store';
@@ -28,6 +28,7 @@ export interface Stores {
   alerts: AlertsStore;
   scans: ScansStore;
   premium: PremiumStore;
+  plan: Stored<Plan | null>;
   /** Removes all that the app holds, and starts again from onboarding with new stores. */
   deleteAll(): Promise<void>;
 }
@@ -69,6 +70,7 @@ export function createStores(ports: Ports, deleteAll: () => Promise<void>): Stor
     session,
     alerts: createAlertsStore(records, ports.notifier, clock),
     premium: createPremiumStore(records, clock, ports.billing),
+    plan: stored<Plan | null>(records, 'plan', planSchema, null),
     scans: createScansStore(records, api, clock, ports),
     deleteAll,
   };
