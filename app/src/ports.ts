@@ -8,7 +8,9 @@ import type {
   ScanRefusal,
   ScanResult,
   Spot,
+  WidgetEntry,
 } from '@apricate/rules';
+import type { ComponentType, ReactElement } from 'react';
 
 export type Unsubscribe = () => void;
 /** `undetermined` means that the system will still show its question. */
@@ -86,6 +88,15 @@ export interface Photos {
   clear(): Promise<void>;
 }
 
+/** The home-screen widgets. */
+export interface Widget {
+  show(timeline: WidgetEntry[]): Promise<void>;
+  /** Removes their data. They then ask to open the app. */
+  clear(): Promise<void>;
+  /** Where the system wakes the app to redraw a widget, `refresh` runs first. */
+  onWake?(refresh: () => Promise<void>): void;
+}
+
 export interface Device {
   /** The phone's own habits for times and temperatures. */
   habits(): { hour12: boolean; unitsTemp: 'C' | 'F' };
@@ -125,6 +136,49 @@ export interface Billing {
   getEntitlement(): Promise<Entitlement>;
 }
 
+export type MapCamera = Coordinates & { zoom: number };
+export type Destination = Coordinates & { name: string };
+
+export interface MapMarker extends Coordinates {
+  id: string;
+  label: string;
+  view: ReactElement;
+  anchor: 'center' | 'bottom';
+  selected?: boolean;
+  onPress?: () => void;
+}
+
+export interface MapProvider {
+  styleUrl: string;
+  /** Its attribution, as plain text. */
+  credit: string;
+}
+
+/** A MapLibre style of one colour, which needs no provider. */
+export interface PlainMapStyle {
+  version: 8;
+  sources: Record<string, never>;
+  layers: { id: string; type: 'background'; paint: { 'background-color': string } }[];
+}
+
+export interface MapViewProps {
+  mapStyle: string | PlainMapStyle;
+  /** The map moves whenever this is a new object. */
+  camera: MapCamera;
+  markers: MapMarker[];
+  onZoom: (zoom: number) => void;
+  /** This device cannot draw a map. */
+  onFail: () => void;
+}
+
+export interface Maps {
+  View: ComponentType<MapViewProps>;
+  /** Null when none is set. Rejects when it cannot be reached. */
+  provider(scheme: 'light' | 'dark'): Promise<MapProvider | null>;
+  /** Rejects when the phone has no maps app. */
+  openDirections(to: Destination): Promise<void>;
+}
+
 /** Everything that the app needs from outside. An entry point builds these and hands them in. */
 export interface Ports {
   clock: Clock;
@@ -132,7 +186,9 @@ export interface Ports {
   connect(installId: () => string): Api;
   notifier: Notifier;
   locator: Locator;
+  map: Maps;
   photos: Photos;
+  widget: Widget;
   device: Device;
   /** Without it nothing can be bought, and nothing is granted. */
   billing?: Billing;

@@ -5,6 +5,7 @@ import { createRuntime } from '@/effects/runtime';
 import { ApiError } from '@/ports';
 import { pinnedForecast } from '../../dev/stand-ins/fake-server';
 import { createMemoryNotifier, EMPTY_INBOX } from '../../dev/stand-ins/memory-notifier';
+import { createMemoryWidget } from '../../dev/stand-ins/memory-widget';
 import { at, PROFILE } from '../../rules/test/samples';
 import { memoryPhotos } from './memory-photos';
 
@@ -43,6 +44,7 @@ export async function openPhone({
     ]),
   );
   const inbox = createStore(() => ({ ...EMPTY_INBOX, permission: 'granted' }));
+  const homeScreen = createStore(() => ({ timeline: [] }));
   const active = createStore(() => true);
   const notifier = createMemoryNotifier(inbox, () => world.now);
   const writes = [];
@@ -75,6 +77,7 @@ export async function openPhone({
       requestPermission: async () => world.location,
       position: async () => world.position ?? Promise.reject(new Error('No position.')),
     },
+    widget: createMemoryWidget(homeScreen),
     device: {
       habits: () => ({ hour12: false, unitsTemp: 'C' }),
       randomId: () => `id-${(ids += 1)}`,
@@ -90,6 +93,7 @@ export async function openPhone({
     world,
     disk,
     inbox,
+    homeScreen,
     ports,
     /** The keys written, and the forecasts asked for, in order. */
     writes,

@@ -4,7 +4,9 @@ import { device, systemClock } from '@/services/device.service';
 import { createStorage } from '@/services/storage.service';
 import { createFakeServer } from '../stand-ins/fake-server';
 import { billing } from './billing';
+import { map } from './map';
 import { photos } from './photos';
+import { widget } from './widget';
 import { notifier, now, world } from './world';
 
 const send: Send = async (url, init) => {
@@ -41,8 +43,10 @@ export const ports: Ports = {
   connect: (installId) => createApi(world.getState().apiUrl, installId, send),
   notifier,
   locator,
+  map,
   photos,
   billing,
+  widget,
   device: {
     ...device,
     isActive: () => world.getState().app === 'open',

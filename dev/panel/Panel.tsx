@@ -6,6 +6,7 @@ import { ClockSection } from './ClockSection';
 import { MapsSection } from './MapsSection';
 import { PhoneSection } from './PhoneSection';
 import { WeatherSection } from './WeatherSection';
+import { WidgetSection } from './WidgetSection';
 
 export function Panel(): ReactNode {
   return (
@@ -16,6 +17,7 @@ export function Panel(): ReactNode {
       <AlertsSection />
       <PhoneSection />
       <CameraSection />
+      <WidgetSection />
     </aside>
   );
 }

@@ -1,4 +1,7 @@
 import {
+  axisLabel,
+  chartHours,
+  chartTop,
   type ForecastHour,
   HOUR,
   type Outlook,
@@ -22,21 +25,14 @@ import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 const HEIGHT = 128;
-const [FIRST_HOUR, LAST_HOUR] = [6, 21];
 
-const hourOfDay = ({ time }: ForecastHour): number => Number(time.slice(11, 13));
-
-function uvInWords(uv: number | null): string {
+export function uvInWords(uv: number | null): string {
   return uv === null ? 'UV unknown' : `UV ${uvLabel(uv)} ${UV_BANDS[uvBand(uv)].label}`;
-}
-
-function axisLabel(hour: number, hour12: boolean): string {
-  return hour12 ? `${hour % 12 || 12}${hour < 12 ? 'am' : 'pm'}` : String(hour).padStart(2, '0');
 }
 
 function Bars({ hours, picked }: { hours: ForecastHour[]; picked: number }): ReactNode {
   const [track, unknown] = useThemeColor(['default', 'muted']);
-  const top = Math.max(8, ...hours.map(({ uv }) => uv ?? 0));
+  const top = chartTop(hours);
   const across = (columns: number): `${number}%` => `${(100 * columns) / hours.length}%`;
   return (
     <Svg width="100%" height={HEIGHT}>
@@ -72,7 +68,7 @@ interface Props {
 export function HourlyChart({ outlook, day, children }: Props): ReactNode {
   const [now, hour12, { unitsTemp }] = [useNow(), useHour12(), useProfile()];
   const [pickedAt, pick] = useState<number>();
-  const hours = day.hours.filter((hour) => hourOfDay(hour) >= FIRST_HOUR && hourOfDay(hour) <= LAST_HOUR);
+  const hours = chartHours(day);
   const holding = (at = NaN): ForecastHour | undefined =>
     hours.find((hour) => at >= hour.at && at < hour.at + HOUR);
   const picked = holding(pickedAt) ?? holding(now) ?? holding(peakHour(day)?.at) ?? hours[0];
@@ -97,9 +93,9 @@ export function HourlyChart({ outlook, day, children }: Props): ReactNode {
               onPress={() => pick(hour.at)}
               className="flex-1 items-center justify-end"
             >
-              {hourOfDay(hour) % 3 === 0 && (
+              {axisLabel(hour, hour12) !== '' && (
                 <View className="w-12 items-center">
-                  <Text variant="axis">{axisLabel(hourOfDay(hour), hour12)}</Text>
+                  <Text variant="axis">{axisLabel(hour, hour12)}</Text>
                 </View>
               )}
             </Tappable>

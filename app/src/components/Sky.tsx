@@ -3,12 +3,12 @@ import { View } from 'react-native';
 import Svg, { Circle, Defs, LinearGradient, Path, RadialGradient, Rect, Stop } from 'react-native-svg';
 
 /** Top, middle and bottom. The upper two keep a contrast of 7 under white text. */
-const GRADIENTS = {
+export const GRADIENTS = {
   day: ['#073b8f', '#0b55b4', '#58aef0'],
   overcast: ['#313f54', '#445870', '#93a6bb'],
   twilight: ['#262a68', '#693a7a', '#fb9d4b'],
   night: ['#070b22', '#121b45', '#2a3674'],
-};
+} as const;
 const CLOUD = 'M20 44a19 19 0 0 1-1-38 27 27 0 0 1 51-4 21 21 0 0 1 6 42z';
 const MOON = 'M158 46a34 34 0 1 0 26 50 30 30 0 0 1-26-50z';
 const STARS = [

@@ -9,6 +9,7 @@ import { forecastEffect, refreshForecasts, rereadEffect } from './forecast.effec
 import { followForeground } from './foreground';
 import { premiumEffect } from './premium.effect';
 import { sessionEffect } from './session.effect';
+import { widgetEffect } from './widget.effect';
 
 /** In the order in which a change flows through them. */
 const EFFECTS: ((stores: Stores) => Effect)[] = [
@@ -17,6 +18,7 @@ const EFFECTS: ((stores: Stores) => Effect)[] = [
   rereadEffect,
   sessionEffect,
   alertsEffect,
+  widgetEffect,
 ];
 
 interface RuntimeState {
@@ -55,7 +57,7 @@ export function createRuntime(ports: Ports): Runtime {
     await stop();
     try {
       ports.storage.clear();
-      await Promise.all([ports.notifier.cancelAll(), ports.photos.clear()]);
+      await Promise.all([ports.notifier.cancelAll(), ports.widget.clear(), ports.photos.clear()]);
     } finally {
       start();
     }

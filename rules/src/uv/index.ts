@@ -1,4 +1,5 @@
 export * from './bands';
+export * from './chart';
 export * from './clear-sky';
 export * from './curve';
 export * from './day';
