@@ -5,6 +5,8 @@ import {
   ledgerAfter,
   type MergedAlert,
   MINUTE,
+  phoneDate,
+  plannedEnd,
   TEST_ALERT_ID,
   wantedAlerts,
 } from '@apricate/rules';
@@ -17,6 +19,21 @@ function isSame(a: Alert, b: Alert): boolean {
   return a.id === b.id && a.at === b.at && a.title === b.title && a.body === b.body;
 }
 
+export function alertsWantedBy(stores: Stores, now: number): MergedAlert[] {
+  const [profile, session] = [stores.profile.getState(), stores.session.getState()];
+  if (!profile) return [];
+  return wantedAlerts({
+    now,
+    profile,
+    session,
+    outlook: stores.forecasts.outlook(selectedPlace(stores.places.getState())),
+    doseTodayJm2: stores.session.totals(phoneDate(now), session ? plannedEnd(session) : now).doseJm2,
+    sunscreen: stores.sunscreen.getState(),
+    ledger: stores.alerts.ledger.getState(),
+    hour12: stores.clock.getState().hour12,
+  });
+}
+
 /** Makes the Notifier's pending alerts match the wanted ones. */
 export function alertsEffect(stores: Stores): Effect {
   const { alerts, clock, forecasts, places, profile, session, sunscreen } = stores;
@@ -24,26 +41,12 @@ export function alertsEffect(stores: Stores): Effect {
   // A force-stop on Android clears the alarms and leaves them listed, so each launch sets them all again.
   let trustPending = false;
 
-  function wantedAt(now: number): MergedAlert[] {
-    const person = profile.getState();
-    if (!person) return [];
-    return wantedAlerts({
-      now,
-      profile: person,
-      outlook: forecasts.outlook(selectedPlace(places.getState())),
-      session: session.getState(),
-      sunscreen: sunscreen.getState(),
-      ledger: alerts.ledger.getState(),
-      hour12: clock.getState().hour12,
-    });
-  }
-
   async function match(): Promise<boolean> {
     const [permission, pending] = await Promise.all([notifier.permission(), notifier.pending()]);
     alerts.report({ permission });
     clock.tick();
     const now = clock.getState().second;
-    const wanted = permission === 'granted' ? wantedAt(now).sort(byUrgency) : [];
+    const wanted = permission === 'granted' ? alertsWantedBy(stores, now).sort(byUrgency) : [];
     const isStale = ({ id, at }: Alert): boolean => {
       const onItsWay = at <= now && at > now - ALERT_GRACE;
       return id !== TEST_ALERT_ID && !onItsWay && !wanted.some((alert) => alert.id === id);
@@ -67,6 +70,7 @@ export function alertsEffect(stores: Stores): Effect {
   }, [
     changeOf(profile),
     changeOf(session),
+    changeOf(stores.log),
     changeOf(sunscreen),
     changeOf(places),
     changeOf(forecasts),

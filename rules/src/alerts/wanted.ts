@@ -1,10 +1,9 @@
-import type { Profile } from '../profile';
 import { type LiveSession, MERGE_WITHIN } from '../session';
 import { type Sunscreen, todaysSunscreen } from '../sunscreen';
 import { DAY, MINUTE } from '../time';
 import type { Outlook } from '../uv';
 import { type Alert, alertKind, byUrgency, isDailyAlert } from './alert';
-import { dailyAlerts } from './daily-alerts';
+import { dailyAlerts, type DailyFacts } from './daily-alerts';
 import { mergeAlerts, type MergedAlert } from './merge';
 import { reapplyAlerts, sessionAlerts } from './session-alerts';
 
@@ -16,14 +15,11 @@ export const ALERT_GRACE = MINUTE;
 /** For each alert id, when it was set to arrive. One whose time has passed has arrived. */
 export type AlertLedger = Record<string, number>;
 
-export interface AlertFacts {
-  now: number;
-  profile: Profile;
+export interface AlertFacts extends DailyFacts {
   outlook: Outlook | null;
   session: LiveSession | null;
   sunscreen: Sunscreen | null;
   ledger: AlertLedger;
-  hour12: boolean;
 }
 
 function hasArrived({ id, at }: Alert, { ledger, now }: AlertFacts): boolean {
@@ -36,12 +32,12 @@ function hasArrived({ id, at }: Alert, { ledger, now }: AlertFacts): boolean {
 
 /** Every alert that should be pending now, in time order. One that is due already has `now` as its time. */
 export function wantedAlerts(facts: AlertFacts): MergedAlert[] {
-  const { now, profile, outlook, session, hour12 } = facts;
+  const { now, profile, outlook, session } = facts;
   const sunscreen = profile.alerts.reapply ? todaysSunscreen(facts.sunscreen, now) : null;
   const due = [
     ...(session ? sessionAlerts(session, profile.alerts, now) : []),
     ...(sunscreen ? reapplyAlerts(sunscreen, profile.reapplyMin, session, outlook?.curve ?? []) : []),
-    ...(outlook ? dailyAlerts(outlook, profile.alerts, now, hour12) : []),
+    ...(outlook ? dailyAlerts(outlook, facts) : []),
   ]
     .filter((alert) => alert.at > now - ALERT_GRACE && !hasArrived(alert, facts))
     .map((alert) => ({ ...alert, at: Math.max(now, alert.at) }));
