@@ -55,7 +55,6 @@ export function planDays(plan: Draft, facts: PlanFacts): PlanDay[] {
   const { today, offsetOn, dateOf } = placeCalendar(outlook, now);
   const aim = planAim(goalShade, facts.sessions);
   const done = new Map<string, number>();
-  for (const [date, mark] of Object.entries(plan.marks)) if (mark === 'done') done.set(date, 0);
   for (const session of facts.sessions.filter(({ type }) => type !== 'outside'))
     done.set(dateOf(session), (done.get(dateOf(session)) ?? 0) + sessionMinutes(session));
   const liveDate = live && live.type !== 'outside' ? dateOf(live) : null;
@@ -65,7 +64,7 @@ export function planDays(plan: Draft, facts: PlanFacts): PlanDay[] {
   function decide(date: string, day: Span, curve: Curve): PlannedSession | PlanState {
     if (date === liveDate) return 'live';
     if (done.has(date)) return 'done';
-    if (plan.marks[date] === 'skipped') return 'skipped';
+    if (plan.skipped.includes(date)) return 'skipped';
     if (runThrough(date, tanning) > (aim === 'build' ? 2 : 1)) return 'rest';
     if (!plan.weekdays.some((weekday) => weekday % 7 === new Date(date).getUTCDay())) return 'off';
     if (date < today) return tanWindows(curve, day).length > 0 ? 'skipped' : 'too-weak';
@@ -107,7 +106,7 @@ export function planDays(plan: Draft, facts: PlanFacts): PlanDay[] {
 
 /** A plan starts today, or tomorrow once today's sun is past. */
 export function draftPlan(schedule: Schedule, facts: PlanFacts): Draft {
-  const draft = { ...schedule, marks: {}, startDate: placeCalendar(facts.outlook, facts.now).today };
+  const draft = { ...schedule, skipped: [], startDate: placeCalendar(facts.outlook, facts.now).today };
   const isLate = planDays(draft, facts)[0]?.state === 'past';
   return isLate ? { ...draft, startDate: shiftDate(draft.startDate, 1) } : draft;
 }

@@ -16,12 +16,11 @@ export const planSchema = scheduleSchema.extend({
   id: z.string(),
   createdAt: instantSchema,
   startDate: dateSchema,
-  marks: z.record(dateSchema, z.enum(['done', 'skipped'])),
+  skipped: z.array(dateSchema).max(PLAN_DAYS),
 });
 
 export type Schedule = z.infer<typeof scheduleSchema>;
 export type Plan = z.infer<typeof planSchema>;
-export type PlanMark = Plan['marks'][string];
 export type Weekday = Schedule['weekdays'][number];
 export type TimeOfDay = Schedule['times'][number];
 
@@ -32,9 +31,3 @@ export const START_HOURS: Record<TimeOfDay, [from: number, to: number]> = {
   afternoon: [14, 17],
   evening: [17, 20],
 };
-
-/** Null takes the day's mark away. */
-export function markDay(plan: Plan, date: string, mark: PlanMark | null): Plan {
-  const { [date]: earlier, ...marks } = plan.marks;
-  return { ...plan, marks: mark ? { ...marks, [date]: mark } : marks };
-}
