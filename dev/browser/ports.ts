@@ -3,7 +3,8 @@ import { createApi, type Send } from '@/services/api.service';
 import { device, systemClock } from '@/services/device.service';
 import { createStorage } from '@/services/storage.service';
 import { createFakeServer } from '../stand-ins/fake-server';
-import { billing } from './billing';
+import { billing, build } from './billing';
+import { files } from './files';
 import { map } from './map';
 import { photos } from './photos';
 import { widget } from './widget';
@@ -43,9 +44,12 @@ export const ports: Ports = {
   connect: (installId) => createApi(world.getState().apiUrl, installId, send),
   notifier,
   locator,
+  files,
   map,
   photos,
-  billing,
+  get billing() {
+    return build.getState().hasBilling ? billing : undefined;
+  },
   widget,
   device: {
     ...device,

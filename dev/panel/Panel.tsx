@@ -3,8 +3,10 @@ import type { ReactNode } from 'react';
 import { AlertsSection } from './AlertsSection';
 import { CameraSection } from './CameraSection';
 import { ClockSection } from './ClockSection';
+import { HistorySection } from './HistorySection';
 import { MapsSection } from './MapsSection';
 import { PhoneSection } from './PhoneSection';
+import { StoreSection } from './StoreSection';
 import { WeatherSection } from './WeatherSection';
 import { WidgetSection } from './WidgetSection';
 
@@ -16,6 +18,8 @@ export function Panel(): ReactNode {
       <WeatherSection />
       <AlertsSection />
       <PhoneSection />
+      <StoreSection />
+      <HistorySection />
       <CameraSection />
       <WidgetSection />
     </aside>

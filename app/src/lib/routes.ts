@@ -1,3 +1,4 @@
+import type { Spot } from '@apricate/rules';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
@@ -12,7 +13,14 @@ export type Routes = {
   /** `minutes` is the longest countdown wanted. */
   SessionSetup: { minutes?: number; type?: 'sunbed' } | undefined;
   Timer: undefined;
+  LoggedSession: { id: string };
+  PastSession: undefined;
+  Progress: undefined;
+  Restore: undefined;
+  Premium: undefined;
+  Plan: undefined;
   Spots: undefined;
+  Spot: Pick<Spot, 'id' | 'name' | 'kind' | 'lat' | 'lon'>;
   Limits: undefined;
   Profile: undefined;
   Disclaimer: undefined;

@@ -7,7 +7,13 @@ import { CreditsScreen } from '@/screens/app/about/Credits.screen';
 import { DisclaimerScreen } from '@/screens/app/about/Disclaimer.screen';
 import { LimitsScreen } from '@/screens/app/about/Limits.screen';
 import { PrivacyScreen } from '@/screens/app/about/Privacy.screen';
+import { RestoreScreen } from '@/screens/app/backup/Restore.screen';
+import { LoggedSessionScreen } from '@/screens/app/log/LoggedSession.screen';
+import { PastSessionScreen } from '@/screens/app/log/PastSession.screen';
+import { ProgressScreen } from '@/screens/app/log/Progress.screen';
 import { PlacesScreen } from '@/screens/app/places/Places.screen';
+import { PlanScreen } from '@/screens/app/plan/Plan.screen';
+import { SubscriptionScreen } from '@/screens/app/premium/Subscription.screen';
 import { CompareScansScreen } from '@/screens/app/scan/Compare.screen';
 import { NewScanScreen } from '@/screens/app/scan/NewScan.screen';
 import { ScanResultScreen } from '@/screens/app/scan/Result.screen';
@@ -37,12 +43,18 @@ export function RootStack(): ReactNode {
           <Stack.Screen name="Week" getComponent={() => WeekScreen} />
           <Stack.Screen name="SessionSetup" getComponent={() => SetupScreen} />
           <Stack.Screen name="Timer" getComponent={() => SessionScreen} />
+          <Stack.Screen name="LoggedSession" getComponent={() => LoggedSessionScreen} />
+          <Stack.Screen name="PastSession" getComponent={() => PastSessionScreen} />
+          <Stack.Screen name="Progress" getComponent={() => ProgressScreen} />
+          <Stack.Screen name="Restore" getComponent={() => RestoreScreen} />
           <Stack.Screen name="Spots" getComponent={() => SpotsScreen} />
           <Stack.Screen name="Spot" getComponent={() => SpotScreen} />
           <Stack.Screen name="Scan" getComponent={() => ScanScreen} />
           <Stack.Screen name="NewScan" getComponent={() => NewScanScreen} />
           <Stack.Screen name="ScanResult" getComponent={() => ScanResultScreen} />
           <Stack.Screen name="CompareScans" getComponent={() => CompareScansScreen} />
+          <Stack.Screen name="Premium" getComponent={() => SubscriptionScreen} />
+          <Stack.Screen name="Plan" getComponent={() => PlanScreen} />
           <Stack.Screen name="Profile" getComponent={() => ProfileScreen} />
           <Stack.Screen name="Disclaimer" getComponent={() => DisclaimerScreen} />
           <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />

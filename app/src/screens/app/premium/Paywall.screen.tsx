@@ -18,7 +18,7 @@ import { LapsedNotice } from './components/LapsedNotice';
 import { PremiumBanner } from './components/PremiumBanner';
 import { PriceChoice } from './components/PriceChoice';
 import { chargeLabel, PERIODS, renewalTerms } from './components/terms';
-import { OUTCOMES, useCheckout } from './components/useCheckout';
+import { OUTCOMES, useCheckout } from './hooks/useCheckout';
 
 export function PaywallScreen({ feature }: { feature?: Feature }): ReactNode {
   const { billing } = useStores().ports;

@@ -6,6 +6,8 @@ import type { ReactNode } from 'react';
 import { LimitsRow } from '@/components/Disclaimer';
 import { Row, RowGroup } from '@/components/Rows';
 import { TabLayout } from '@/layouts/Tab.layout';
+import { SubscriptionRow } from '../premium/components/SubscriptionRow';
+import { BackupRows } from '../backup/BackupRows';
 import { ConsentRow } from '../scan/components/ConsentRow';
 import { AlertSettings } from './components/AlertSettings';
 import { DeleteAll } from './components/DeleteAll';
@@ -17,9 +19,11 @@ export function SettingsScreen(): ReactNode {
   return (
     <TabLayout title="Settings">
       <ProfileCard />
+      <SubscriptionRow />
       <Preferences />
       <AlertSettings />
       <ConsentRow />
+      <BackupRows />
       <RowGroup title="About">
         <LimitsRow />
         <Row icon={Info} title="Disclaimer" onPress={() => navigate('Disclaimer')} />

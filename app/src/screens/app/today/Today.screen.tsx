@@ -15,7 +15,9 @@ import { HoursCard } from './components/HoursCard';
 import { LiveSessionCard } from './components/LiveSessionCard';
 import { OutsideActions } from './components/OutsideActions';
 import { PlaceButton } from './components/PlaceButton';
+import { PlanCard } from './components/PlanCard';
 import { ProtectionCard } from './components/ProtectionCard';
+import { Shortcuts } from './components/Shortcuts';
 import { SkyCard } from './components/SkyCard';
 import { StaleNotices } from './components/StaleNotices';
 
@@ -39,11 +41,13 @@ export function TodayScreen(): ReactNode {
           <SkyCard place={place} outlook={outlook} day={day} />
           <OutsideActions outlook={outlook} />
           <StaleNotices place={place} outlook={outlook} />
+          <PlanCard place={place} outlook={outlook} />
           <ConditionsCard outlook={outlook} day={day} />
           <HoursCard outlook={outlook} day={day} />
-          <ProtectionCard outlook={outlook} day={day} />
         </>
       )}
+      <Shortcuts />
+      {day && <ProtectionCard outlook={outlook} day={day} />}
       <RowGroup>
         {day && <Row icon={CalendarDays} title="The week ahead" onPress={() => navigate('Week')} />}
         <Row

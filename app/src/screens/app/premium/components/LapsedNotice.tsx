@@ -1,10 +1,11 @@
-import { dateLabel, GRACE_DAYS, phoneDate } from '@apricate/rules';
+import { GRACE_DAYS } from '@apricate/rules';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { Notice } from '@/components/Notice';
 import { useStores } from '@/stores/hooks';
+import { termDate } from './terms';
 
 /** Tells someone who had Premium why they are at the paywall. */
 export function LapsedNotice(): ReactNode {
@@ -24,7 +25,7 @@ export function LapsedNotice(): ReactNode {
   return (
     <Notice
       icon={Info}
-      title={`Premium ended on ${dateLabel(phoneDate(answer.expiresAt), 'd MMM yyyy')}`}
+      title={`Premium ended on ${termDate(answer.expiresAt)}`}
       text="Nothing has been deleted from this phone."
     />
   );

@@ -1,4 +1,4 @@
-import type { BillingPlan } from '@apricate/rules';
+import { type BillingPlan, dateLabel, phoneDate } from '@apricate/rules';
 import type { PlanPrice } from '@/ports';
 
 export const PERIODS: Record<BillingPlan, { name: string; unit: string; perYear: number }> = {
@@ -6,6 +6,10 @@ export const PERIODS: Record<BillingPlan, { name: string; unit: string; perYear:
   monthly: { name: 'Monthly', unit: 'month', perYear: 12 },
   weekly: { name: 'Weekly', unit: 'week', perYear: 52 },
 };
+
+export function termDate(at: number): string {
+  return dateLabel(phoneDate(at), 'd MMM yyyy');
+}
 
 /** "£29.99 a year". */
 export function priceLabel({ plan, price }: PlanPrice): string {

@@ -1,0 +1,49 @@
+import {
+  type Aim,
+  type Outlook,
+  type Place,
+  placeCalendar,
+  type Plan,
+  PLAN_DAYS,
+  PLAN_LOOKBACK_DAYS,
+  planAim,
+  type PlanDay,
+  planDays,
+  type PlanFacts,
+  shiftDate,
+} from '@apricate/rules';
+import { useStore } from 'zustand';
+import { useLiveSession, useNow, useProfile, useStores, useTodayTotals } from '@/stores/hooks';
+
+/** A plan follows the selected place. */
+export interface Whereabouts {
+  place: Place;
+  outlook: Outlook;
+}
+
+export interface PlanView {
+  days: PlanDay[];
+  /** The place's date now. */
+  today: string;
+  /** Today, or the first day of a plan that has yet to start. A plan that has ended has none. */
+  current: PlanDay | undefined;
+  aim: Aim;
+}
+
+export function usePlanFacts({ place, outlook }: Whereabouts, startDate: string): PlanFacts {
+  const [{ log }, now, profile, live] = [useStores(), useNow(), useProfile(), useLiveSession()];
+  useStore(log);
+  const sessions = log.between(
+    shiftDate(startDate, -PLAN_LOOKBACK_DAYS),
+    shiftDate(startDate, PLAN_DAYS + 1),
+  );
+  return { now, profile, place, outlook, sessions, live, doseTodayJm2: useTodayTotals().doseJm2 };
+}
+
+export function usePlan(plan: Plan, where: Whereabouts): PlanView {
+  const facts = usePlanFacts(where, plan.startDate);
+  const days = planDays(plan, facts);
+  const { today } = placeCalendar(where.outlook, facts.now);
+  const aim = planAim(facts.profile.goalShade, facts.sessions);
+  return { days, today, aim, current: days.find(({ date }) => date >= today) };
+}
