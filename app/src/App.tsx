@@ -3,6 +3,7 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import { type HeroUINativeConfig, HeroUINativeProvider } from 'heroui-native/provider';
 import { type ReactNode, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -10,6 +11,7 @@ import { useStore } from 'zustand';
 import { MAX_TEXT_SCALE } from '@/components/Text';
 import type { Runtime } from '@/effects/runtime';
 import { Navigation } from '@/navigation/Navigation';
+import { CrashScreen } from '@/screens/recovery/Crash.screen';
 import { NewerDataScreen } from '@/screens/recovery/NewerData.screen';
 import type { Stores } from '@/stores';
 import { StoresContext } from '@/stores/hooks';
@@ -28,7 +30,9 @@ function Screens({ stores }: { stores: Stores }): ReactNode {
   return (
     <StoresContext value={stores}>
       <QueryClientProvider client={queries}>
-        <Navigation />
+        <ErrorBoundary FallbackComponent={CrashScreen}>
+          <Navigation />
+        </ErrorBoundary>
       </QueryClientProvider>
     </StoresContext>
   );

@@ -8,6 +8,7 @@ import type {
   ScanRefusal,
   ScanResult,
   Spot,
+  TextFile,
   WidgetEntry,
 } from '@apricate/rules';
 import type { ComponentType, ReactElement } from 'react';
@@ -179,6 +180,15 @@ export interface Maps {
   openDirections(to: Destination): Promise<void>;
 }
 
+export interface Files {
+  /** Offers a JSON file through the share sheet. */
+  share(name: string, json: string): Promise<void>;
+  /** Null when the person cancels. */
+  pick(): Promise<TextFile | null>;
+  /** Removes the copies that sharing and picking leave behind. */
+  clear(): Promise<void>;
+}
+
 /** Everything that the app needs from outside. An entry point builds these and hands them in. */
 export interface Ports {
   clock: Clock;
@@ -189,6 +199,7 @@ export interface Ports {
   map: Maps;
   photos: Photos;
   widget: Widget;
+  files: Files;
   device: Device;
   /** Without it nothing can be bought, and nothing is granted. */
   billing?: Billing;

@@ -4,6 +4,7 @@ import { createStore } from 'zustand';
 import { createRuntime } from '@/effects/runtime';
 import { ApiError } from '@/ports';
 import { pinnedForecast } from '../../dev/stand-ins/fake-server';
+import { createMemoryFiles } from '../../dev/stand-ins/memory-files';
 import { createMemoryNotifier, EMPTY_INBOX } from '../../dev/stand-ins/memory-notifier';
 import { createMemoryWidget } from '../../dev/stand-ins/memory-widget';
 import { at, PROFILE } from '../../rules/test/samples';
@@ -86,6 +87,7 @@ export async function openPhone({
       openSettings() {},
     },
     photos: memoryPhotos(),
+    files: createMemoryFiles(),
     ...extraPorts,
   };
 

@@ -1,5 +1,6 @@
 export * from './alerts';
 export * from './api';
+export * from './backup';
 export * from './entitlement';
 export * from './exposure';
 export * from './input';

@@ -41,7 +41,7 @@ export function createRuntime(ports: Ports): Runtime {
   let leaveForeground: (() => void) | undefined;
 
   function start(): void {
-    const stores = createStores(ports, deleteAll);
+    const stores = createStores(ports, { deleteAll, reopen: () => stop().then(start) });
     effects = EFFECTS.map((create) => create(stores));
     leaveForeground = followForeground(stores, () => effects.forEach((effect) => void effect.run()));
     setState(({ generation }) => ({ stores, generation: generation + 1 }));
@@ -57,7 +57,12 @@ export function createRuntime(ports: Ports): Runtime {
     await stop();
     try {
       ports.storage.clear();
-      await Promise.all([ports.notifier.cancelAll(), ports.widget.clear(), ports.photos.clear()]);
+      await Promise.all([
+        ports.notifier.cancelAll(),
+        ports.widget.clear(),
+        ports.photos.clear(),
+        ports.files.clear(),
+      ]);
     } finally {
       start();
     }

@@ -7,8 +7,10 @@ import Sun from 'lucide-react-native/icons/sun';
 import type { ReactNode } from 'react';
 import { Icon } from '@/components/Icon';
 import type { TabRoutes } from '@/lib/routes';
+import { LogScreen } from '@/screens/app/log/Log.screen';
 import { SettingsScreen } from '@/screens/app/settings/Settings.screen';
 import { TodayScreen } from '@/screens/app/today/Today.screen';
+import { VitaminDScreen } from '@/screens/app/vitamin-d/VitaminD.screen';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -31,8 +33,8 @@ export function MainTabs(): ReactNode {
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Today" getComponent={() => TodayScreen} options={tab('Today', Sun)} />
-      <Tab.Screen name="Log" getComponent={() => SettingsScreen} options={tab('Log', ChartNoAxesColumn)} />
-      <Tab.Screen name="VitaminD" getComponent={() => SettingsScreen} options={tab('Vitamin D', Sparkles)} />
+      <Tab.Screen name="Log" getComponent={() => LogScreen} options={tab('Log', ChartNoAxesColumn)} />
+      <Tab.Screen name="VitaminD" getComponent={() => VitaminDScreen} options={tab('Vitamin D', Sparkles)} />
       <Tab.Screen name="Settings" getComponent={() => SettingsScreen} options={tab('Settings', Settings)} />
     </Tab.Navigator>
   );

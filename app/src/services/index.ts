@@ -1,6 +1,7 @@
 import type { Ports } from '@/ports';
 import { createApi } from './api.service';
 import { device, systemClock } from './device.service';
+import { files } from './files.service';
 import { locator } from './location.service';
 import { createMap } from './map.service';
 import { createNotifier } from './notifier.service';
@@ -19,6 +20,7 @@ export function createPhonePorts(apiUrl: string): Ports {
     map: createMap(process.env.EXPO_PUBLIC_MAP_STYLE_URL),
     photos,
     widget: createWidget(),
+    files,
     device,
   };
 }

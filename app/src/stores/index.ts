@@ -2,6 +2,7 @@ import { type Plan, planSchema, type Profile, profileSchema } from '@apricate/ru
 import { z } from 'zod';
 import type { Api, Ports } from '@/ports';
 import { type AlertsStore, createAlertsStore } from './alerts.store';
+import { undoUnfinishedBatch } from './batch';
 import { type ClockStore, createClockStore } from './clock.store';
 import { createForecastStore, type ForecastStore } from './forecast.store';
 import { createLogStore, type LogStore } from './log.store';
@@ -12,6 +13,7 @@ import { createScansStore, type ScansStore } from './scans.store';
 import { createSessionStore, type SessionStore } from './session.store';
 import { stored, type Stored } from './stored';
 import { createSunscreenStore, type SunscreenStore } from './sunscreen.store';
+import { createVitaminDStore, type VitaminDStore } from './vitamin-d.store';
 
 export interface Stores {
   ports: Ports;
@@ -23,6 +25,7 @@ export interface Stores {
   places: PlacesStore;
   forecasts: ForecastStore;
   log: LogStore;
+  vitaminD: VitaminDStore;
   sunscreen: SunscreenStore;
   session: SessionStore;
   alerts: AlertsStore;
@@ -31,10 +34,13 @@ export interface Stores {
   plan: Stored<Plan | null>;
   /** Removes all that the app holds, and starts again from onboarding with new stores. */
   deleteAll(): Promise<void>;
+  /** Starts again with new stores on what is stored now. */
+  reopen(): Promise<void>;
 }
 
-export function createStores(ports: Ports, deleteAll: () => Promise<void>): Stores {
+export function createStores(ports: Ports, restarts: Pick<Stores, 'deleteAll' | 'reopen'>): Stores {
   const records = openRecords(ports.storage);
+  undoUnfinishedBatch(records);
   const randomId = (): string => ports.device.randomId();
   const installId = stored(records, 'install-id', z.string(), '');
   const api = ports.connect(() => {
@@ -72,6 +78,7 @@ export function createStores(ports: Ports, deleteAll: () => Promise<void>): Stor
     premium: createPremiumStore(records, clock, ports.billing),
     plan: stored<Plan | null>(records, 'plan', planSchema, null),
     scans: createScansStore(records, api, clock, ports),
-    deleteAll,
+    vitaminD: createVitaminDStore(records),
+    ...restarts,
   };
 }

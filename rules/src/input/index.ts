@@ -1,1 +1,2 @@
 export * from './typed-number';
+export * from './typed-time';

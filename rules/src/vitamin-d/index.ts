@@ -1,1 +1,3 @@
+export * from './day';
 export * from './estimate';
+export * from './goal';

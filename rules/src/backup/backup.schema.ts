@@ -1,0 +1,31 @@
+import { z } from 'zod';
+import { placeSchema } from '../api';
+import { planSchema } from '../plan';
+import { profileSchema } from '../profile';
+import { scoredScanSchema } from '../scan';
+import { sessionSchema } from '../session';
+import { instantSchema } from '../time';
+import { manualVitDSchema } from '../vitamin-d';
+
+/** What every version of the file starts with. */
+export const backupHeadSchema = z.object({ app: z.literal('apricate'), format: z.int().positive() });
+
+/** All that a person would miss on a new phone. Photos, the entitlement and the install id stay out. */
+const personalDataSchema = z.object({
+  profile: profileSchema.nullable(),
+  places: z.array(placeSchema),
+  plan: planSchema.nullable(),
+  sessions: z.array(sessionSchema),
+  vitaminD: z.array(manualVitDSchema),
+  scans: z.array(scoredScanSchema),
+  /** The text of each record that could not be read, by its key. */
+  unreadable: z.record(z.string(), z.string()),
+});
+
+export const backupSchema = backupHeadSchema.extend({
+  exportedAt: instantSchema,
+  ...personalDataSchema.shape,
+});
+
+export type PersonalData = z.infer<typeof personalDataSchema>;
+export type Backup = z.infer<typeof backupSchema>;
