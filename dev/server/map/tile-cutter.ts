@@ -1,26 +1,19 @@
-import { type Box, type Outline, overlaps, ringOf } from '@apricate/server/scripts/spots/coastline';
+import { type Outline, overlaps, ringOf } from '@apricate/server/scripts/spots/coastline';
 import type { Feature } from 'geojson';
 import GeoJSONVT, { type LegacyTile } from 'geojson-vt';
 import { LRUCache } from 'lru-cache';
-import { MAX_ZOOM, type TileAddress } from './tile-set';
+import { MAX_ZOOM, type TileAddress, tileBox } from './tile-set';
 
 /** A region is a tile at every fourth zoom level, cut once for itself and the three levels below it. */
 const LEVELS_PER_REGION = 4;
 /** An island or lake under this share of a tile's width, about three pixels, is left out. */
 const SMALLEST_SHOWN = 1 / 170;
 
-function tileBox({ z, x, y }: TileAddress): Box {
-  const lon = (column: number): number => (column / 2 ** z) * 360 - 180;
-  const lat = (row: number): number =>
-    (Math.atan(Math.sinh(Math.PI * (1 - (2 * row) / 2 ** z))) * 180) / Math.PI;
-  return { west: lon(x), south: lat(y + 1), east: lon(x + 1), north: lat(y) };
-}
-
 /**
  * Cuts tiles a region at a time. A continent has more lakes than a renderer will triangulate as holes,
  * so each outline is a shape of its own, painted over the ones before it.
  */
-export function createTileCutter(outlines: Outline[]): (tile: TileAddress) => LegacyTile {
+export function createTileCutter(outlines: Outline[]): (tile: TileAddress) => LegacyTile | null {
   function cutRegion(region: TileAddress): GeoJSONVT {
     const area = tileBox(region);
     const maxZoom = Math.min(region.z + LEVELS_PER_REGION - 1, MAX_ZOOM);
@@ -44,6 +37,6 @@ export function createTileCutter(outlines: Outline[]): (tile: TileAddress) => Le
   return ({ z, x, y }) => {
     const depth = z % LEVELS_PER_REGION;
     const region = { z: z - depth, x: x >> depth, y: y >> depth };
-    return regions.memo(JSON.stringify(region), { context: region }).getTile(z, x, y) ?? { features: [] };
+    return regions.memo(JSON.stringify(region), { context: region }).getTile(z, x, y);
   };
 }

@@ -1,6 +1,7 @@
-// A thread does not inherit the TypeScript loader on Node 20.
+import { workerData } from 'piscina';
 import { tsImport } from 'tsx/esm/api';
 
-const { coastlineTile } = await tsImport('./coastline-tiles.ts', import.meta.url);
+// A thread does not inherit the TypeScript loader on Node 20.
+const { cut } = await tsImport(`./${workerData.tileSet}-tiles.ts`, import.meta.url);
 
-export default coastlineTile;
+export default cut;

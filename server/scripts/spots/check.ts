@@ -3,13 +3,13 @@ import { readListFile, starterFiles } from '../../src/services/spots/spot-list';
 import { readCoastline } from './coastline';
 import { withoutDuplicates } from './duplicates';
 import { positionFault, starterSpotSchema } from './faults';
-import { readTowns } from './towns';
+import { readTownPositions } from './towns';
 
 const WELL_COVERED = 4;
 
 const spots = starterFiles().flatMap((file) => readListFile(file, starterSpotSchema));
 const destinations = group(spots, ({ town, country }) => `${town}, ${country}`);
-const towns = group(readTowns(), ({ name, country }) => `${name}, ${country}`);
+const towns = group(readTownPositions(), ({ name, countryCode }) => `${name}, ${countryCode}`);
 const coastline = readCoastline();
 const distinct = new Set(withoutDuplicates(spots));
 const faults = [...destinations].flatMap(([destination, listed]) =>

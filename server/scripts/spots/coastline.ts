@@ -1,13 +1,8 @@
-import { existsSync, mkdirSync, readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { dirname, join } from 'node:path';
-import { deserialize, serialize } from 'node:v8';
 import type { GeometryCollection, MultiPolygon, Position } from 'geojson';
-import writeFileAtomic from 'write-file-atomic';
+import { packed } from './packed';
 
 const require = createRequire(import.meta.url);
-const { version }: { version: string } = require('@geo-maps/earth-lands-100m/package.json');
-const PACKED_FILE = join(require.resolve('../../package.json'), `../.cache/coastline-${version}.bin`);
 /** The source reduces ponds and streams to slivers with fewer corners than this. */
 const FEWEST_LAKE_CORNERS = 8;
 
@@ -62,10 +57,8 @@ export function toOutlines(land: Position[][][]): Outline[] {
 
 /** The world's shores. Parsing the source takes seconds and most of a gigabyte, so it is packed once. */
 export function readCoastline(): Outline[] {
-  if (existsSync(PACKED_FILE)) return deserialize(readFileSync(PACKED_FILE));
-  const world: GeometryCollection<MultiPolygon> = require('@geo-maps/earth-lands-100m')();
-  const outlines = toOutlines(world.geometries.flatMap(({ coordinates }) => coordinates));
-  mkdirSync(dirname(PACKED_FILE), { recursive: true });
-  writeFileAtomic.sync(PACKED_FILE, serialize(outlines));
-  return outlines;
+  return packed('coastline', () => {
+    const world: GeometryCollection<MultiPolygon> = require('@geo-maps/earth-lands-100m')();
+    return toOutlines(world.geometries.flatMap(({ coordinates }) => coordinates));
+  });
 }

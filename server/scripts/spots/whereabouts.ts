@@ -2,9 +2,10 @@ import type { Coordinates } from '@apricate/rules';
 import { iso1A2Code } from '@rapideditor/country-coder';
 import { rollups } from 'd3-array';
 import { indexPoints } from '../../src/services/spots/point-index';
-import { readTowns } from './towns';
+import { readTownPositions } from './towns';
 
 const NEAR_TOWN_KM = 30;
+const SAMPLE_SIZE = 1000;
 
 const countryNames = new Intl.DisplayNames('en-GB', { type: 'region' });
 let townsNear: ReturnType<typeof indexPoints> | undefined;
@@ -23,9 +24,10 @@ export function countByCountry(places: Coordinates[]): [country: string, count: 
 
 /** Whether most places are far from any town as they stand, and near one with latitude and longitude exchanged. */
 export function looksSwapped(places: Coordinates[]): boolean {
-  const findNear = (townsNear ??= indexPoints(readTowns()));
+  const findNear = (townsNear ??= indexPoints(readTownPositions()));
   const mostNearTowns = (all: Coordinates[]): boolean =>
     all.filter((each) => Math.abs(each.lat) <= 90 && findNear(each, NEAR_TOWN_KM, 1).length > 0).length >
     all.length / 2;
-  return !mostNearTowns(places) && mostNearTowns(places.map(({ lat, lon }) => ({ lat: lon, lon: lat })));
+  const sample = places.filter((_, index) => index % Math.ceil(places.length / SAMPLE_SIZE) === 0);
+  return !mostNearTowns(sample) && mostNearTowns(sample.map(({ lat, lon }) => ({ lat: lon, lon: lat })));
 }

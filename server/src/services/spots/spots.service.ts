@@ -23,21 +23,21 @@ export function createSpotsService({ list, forecasts, now }: Dependencies): Spot
     list.map(({ name, kind, lat, lon }) => {
       // The same on every replica, and after an import that keeps the spot.
       const id = hash('sha1', `${lat} ${lon} ${name}`, 'base64url').slice(0, 10);
-      return { id, name, kind, lat, lon };
+      // The app asks /forecast with rounded coordinates, and must get the forecast that the list was read from.
+      return { id, name, kind, lat, lon, rounded: coarsen({ lat, lon }) };
     }),
   );
 
   return {
     async near(centre, radiusKm) {
       const found = findNear(centre, radiusKm, MOST_SPOTS);
-      // The app asks /forecast with rounded coordinates, so these are the forecasts that it will get.
-      const theirs = await forecasts.getMany(found.map(coarsen));
+      const theirs = await forecasts.getMany(found.map(({ rounded }) => rounded));
       const at = now();
-      return found.map((spot, index) => ({
-        ...spot,
-        distanceKm: Math.round(distanceKm(centre, spot) * 10) / 10,
-        ...spotUv(theirs[index], at),
-      }));
+      return found.map(({ id, name, kind, lat, lon }, index) => {
+        const { uvNow, uvPeak } = spotUv(theirs[index], at);
+        const km = Math.round(distanceKm(centre, { lat, lon }) * 10) / 10;
+        return { id, name, kind, lat, lon, distanceKm: km, uvNow, uvPeak };
+      });
     },
   };
 }
