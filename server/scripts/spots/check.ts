@@ -9,7 +9,7 @@ const WELL_COVERED = 4;
 
 const spots = starterFiles().flatMap((file) => readListFile(file, starterSpotSchema));
 const destinations = group(spots, ({ town, country }) => `${town}, ${country}`);
-const towns = group(readTownPositions(), ({ name, countryCode }) => `${name}, ${countryCode}`);
+const towns = group(readTownPositions(), ({ name, country }) => `${name}, ${country}`);
 const coastline = readCoastline();
 const distinct = new Set(withoutDuplicates(spots));
 const faults = [...destinations].flatMap(([destination, listed]) =>
