@@ -35,7 +35,11 @@ export async function startUpstream({ port = 0, ...overrides }: Partial<Behaviou
 
   async function answer(request: Request) {
     const { pathname, searchParams: query } = new URL(request.url);
-    if (pathname === '/') return new Response('ready');
+    // The root tells another process that this one is ready, and how many places it has been asked about.
+    if (pathname === '/')
+      return Response.json(
+        requests.flatMap((each) => (each.endpoint === 'forecast' ? each.places : [])).length,
+      );
     const endpoint = /^\/v1\/(forecast|air-quality)$/.exec(pathname)?.[1] as Endpoint | undefined;
     if (!endpoint) return Response.json({ error: true, reason: 'Not Found' }, { status: 404 });
 

@@ -1,4 +1,4 @@
-import { coarsen, type Coordinates, type Forecast, MINUTE, SECOND } from '@apricate/rules';
+import { type Coordinates, type Forecast, MINUTE, SECOND } from '@apricate/rules';
 import { LRUCache } from 'lru-cache';
 import { ProblemError } from '../lib/problem';
 import { presentForecast } from './forecast/present';
@@ -24,28 +24,28 @@ export interface ForecastService {
 export function createForecastService(sources: ReadingSources): ForecastService {
   const { now } = sources;
   const read = createReadingCache(sources);
-  const presented = new LRUCache<string, Forecast>({ max: 1000 });
+  const presented = new LRUCache<CachedReading, Map<string, Forecast>>({ max: 1000 });
 
   /** The zone is the caller's own, since a cell can straddle a border. */
   function present(cached: CachedReading, place: Coordinates): Forecast {
     const timezone = timeZoneAt(place);
     const at = Math.floor(now() / CURRENT_STEP) * CURRENT_STEP;
-    const key = `${cached.place.lat} ${cached.place.lon} ${timezone}`;
-    const known = presented.get(key);
-    if (known?.current.at === at && known.fetchedAt === cached.fetchedAt) return known;
+    const byZone = presented.get(cached) ?? new Map<string, Forecast>();
+    const known = byZone.get(timezone);
+    if (known?.current.at === at) return known;
     const forecast = presentForecast(cached, timezone, at);
-    presented.set(key, forecast);
+    presented.set(cached, byZone.set(timezone, forecast));
     return forecast;
   }
 
   return {
     async get(place) {
-      const [outcome] = await read([coarsen(place)]);
+      const [outcome] = await read([place]);
       if (!outcome || outcome instanceof ProblemError) throw outcome;
       return present(outcome, place);
     },
     async getMany(places) {
-      const outcomes = await read(places.map(coarsen));
+      const outcomes = await read(places);
       return places.map((place, index) => {
         const outcome = outcomes[index];
         return !outcome || outcome instanceof ProblemError ? null : present(outcome, place);

@@ -87,12 +87,12 @@ export function createQuota({ uses, periodMs, trustedProxies, database }: QuotaO
   const isTrusted = proxyAddress.compile(trustedProxies);
 
   return {
-    async spend(request, installId) {
+    spend(request, installId) {
       // A caller who has already hung up has no address.
       const address = network(proxyAddress(request, isTrusted) ?? '');
-      return (
-        (await withShared?.((shared) => count(shared, address, installId))) ?? count(own, address, installId)
-      );
+      const countAlone = (): Promise<number> => count(own, address, installId);
+      if (!withShared) return countAlone();
+      return withShared((shared) => count(shared, address, installId)).then((wait) => wait ?? countAlone());
     },
   };
 }

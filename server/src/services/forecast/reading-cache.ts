@@ -1,5 +1,5 @@
 import { setTimeout as delay } from 'node:timers/promises';
-import { type Coordinates, HOUR, MINUTE, SECOND } from '@apricate/rules';
+import { coarsen, type Coordinates, HOUR, MINUTE, SECOND } from '@apricate/rules';
 import { LRUCache } from 'lru-cache';
 import { ProblemError } from '../../lib/problem';
 import type { Database } from '../database.service';
@@ -24,7 +24,7 @@ export interface ReadingSources {
 type Outcome = CachedReading | ProblemError;
 
 interface Wanted {
-  cell: string;
+  cell: number;
   place: Coordinates;
 }
 
@@ -47,10 +47,15 @@ export function createReadingCache({
   database,
   now,
 }: ReadingSources): (places: Coordinates[]) => Promise<Outcome[]> {
-  const cells = new LRUCache<string, { cached: CachedReading; triedAt: number }>({ max: MOST_CELLS });
+  const cells = new LRUCache<number, { cached: CachedReading; triedAt: number }>({ max: MOST_CELLS });
   const shared = database && shareReadings(database);
-  const refreshes = new Map<string, { done: Promise<unknown>; doneOrLate: Promise<unknown> }>();
-  const within = (since: number, span: number): boolean => since <= now() && now() < since + span;
+  const refreshes = new Map<number, { done: Promise<unknown>; doneOrLate: Promise<unknown> }>();
+
+  /** An instant that is still to come is not recent. */
+  function within(since: number, span: number): boolean {
+    const age = now() - since;
+    return age >= 0 && age < span;
+  }
 
   function isDue({ cell }: Wanted): boolean {
     const entry = cells.get(cell);
@@ -58,7 +63,7 @@ export function createReadingCache({
   }
 
   /** Takes a reading unless the cell holds a better one. */
-  function accept(cell: string, cached: CachedReading): boolean {
+  function accept(cell: number, cached: CachedReading): boolean {
     const offered = worth(cached, now());
     if (offered === 0 || offered < worth(cells.get(cell)?.cached, now())) return false;
     cells.set(cell, { cached, triedAt: cached.fetchedAt });
@@ -100,10 +105,7 @@ export function createReadingCache({
     for (const { cell } of wanted) refreshes.set(cell, { done, doneOrLate });
   }
 
-  async function outcome({ cell }: Wanted): Promise<Outcome> {
-    const underWay = refreshes.get(cell);
-    const failure =
-      underWay && (await (worth(cells.get(cell)?.cached, now()) > 0 ? underWay.doneOrLate : underWay.done));
+  function outcome(cell: number, failure?: unknown): Outcome {
     const cached = cells.get(cell)?.cached;
     if (cached) return cached;
     return failure instanceof ProblemError
@@ -111,12 +113,18 @@ export function createReadingCache({
       : new ProblemError(502, 'The weather source gave no forecast.');
   }
 
-  return (places) => {
+  async function outcomeAfterRefresh({ cell }: Wanted): Promise<Outcome> {
+    const hasFallback = worth(cells.get(cell)?.cached, now()) > 0;
+    return outcome(cell, await refreshes.get(cell)?.[hasFallback ? 'doneOrLate' : 'done']);
+  }
+
+  return async (places) => {
     const wanted = places.map((place) => ({ cell: cellOf(place), place }));
+    if (!wanted.some(isDue)) return wanted.map(({ cell }) => outcome(cell));
     const due = wanted
       .filter((each) => !refreshes.has(each.cell) && isDue(each))
       .filter(({ cell }, index, all) => all.findIndex((each) => each.cell === cell) === index);
-    if (due.length > 0) refresh(due);
-    return Promise.all(wanted.map(outcome));
+    if (due.length > 0) refresh(due.map(({ cell, place }) => ({ cell, place: coarsen(place) })));
+    return Promise.all(wanted.map(outcomeAfterRefresh));
   };
 }

@@ -10,8 +10,8 @@ const SWEEP_EVERY = HOUR;
 
 /** The readings that replicas share, by cell. Neither call fails. */
 export interface SharedReadings {
-  get(cells: string[]): Promise<(CachedReading | undefined)[]>;
-  set(readings: { cell: string; cached: CachedReading }[]): Promise<void>;
+  get(cells: number[]): Promise<(CachedReading | undefined)[]>;
+  set(readings: { cell: number; cached: CachedReading }[]): Promise<void>;
 }
 
 async function openStore(pool: Pool): Promise<Keyv> {
@@ -39,13 +39,13 @@ export function shareReadings(database: Database): SharedReadings {
 
   return {
     async get(cells) {
-      const rows = await withStore((store) => store.getMany(cells));
+      const rows = await withStore((store) => store.getMany(cells.map(String)));
       // Another version of the server may have written a row.
       return cells.map((_, index) => cachedReadingSchema.safeParse(rows?.[index]).data);
     },
     async set(readings) {
       await withStore(async (store) => {
-        await store.setMany(readings.map(({ cell, cached }) => ({ key: cell, value: cached })));
+        await store.setMany(readings.map(({ cell, cached }) => ({ key: String(cell), value: cached })));
         // A sweep that is cut short leaves the rest to the next one.
         sweep(store).catch(() => undefined);
       });
