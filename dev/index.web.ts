@@ -8,6 +8,7 @@ import regular from '@/assets/fonts/Figtree-Regular.ttf';
 import semibold from '@/assets/fonts/Figtree-SemiBold.ttf';
 import { billing, storeAccount } from './browser/billing';
 import { Desk } from './browser/Desk';
+import { mapsApp } from './browser/map';
 import { inbox, moveClock, notifier, now, world } from './browser/world';
 
 // On a phone the fonts are part of the native build.
@@ -27,6 +28,7 @@ const controls = {
   notifier,
   now,
   moveClock,
+  mapsApp,
   billing,
   storeAccount,
 };

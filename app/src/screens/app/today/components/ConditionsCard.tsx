@@ -19,14 +19,14 @@ function burnText(uv: number | null, minutes: number | null): string {
   return `Unprotected skin like yours burns in about ${durationLabel(minutes)}.`;
 }
 
-export function ConditionsCard({ outlook, day }: TodayProps): ReactNode {
+export function ConditionsCard({ outlook, day, viewOnly }: TodayProps): ReactNode {
   const [hour12, { unitsTemp }] = [useHour12(), useProfile()];
   const { exposure, pct } = useOffer(0);
   const { uv, tempC, cloudPct } = conditionsAt(outlook, exposure.now);
   const peak = peakHour(day);
   return (
     <Card className="gap-5">
-      <RiskMeter pct={pct} note={burnText(uv, minutesToBurn(exposure))} />
+      {!viewOnly && <RiskMeter pct={pct} note={burnText(uv, minutesToBurn(exposure))} />}
       <Figures
         items={[
           { icon: Thermometer, label: 'Temperature', value: tempLabel(tempC, unitsTemp) },

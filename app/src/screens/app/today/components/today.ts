@@ -4,4 +4,6 @@ import type { Outlook, OutlookDay } from '@apricate/rules';
 export interface TodayProps {
   outlook: Outlook;
   day: OutlookDay;
+  /** For a place other than the selected one: its weather, without the person's minutes and risk. */
+  viewOnly?: boolean;
 }
