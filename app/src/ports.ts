@@ -178,6 +178,8 @@ export interface Maps {
   provider(scheme: 'light' | 'dark'): Promise<MapProvider | null>;
   /** Rejects when the phone has no maps app. */
   openDirections(to: Destination): Promise<void>;
+  /** Removes the cached tiles, which tell where the person has been. */
+  clear(): Promise<void>;
 }
 
 export interface Files {

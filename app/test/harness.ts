@@ -88,6 +88,7 @@ export async function openPhone({
     },
     photos: memoryPhotos(),
     files: createMemoryFiles(),
+    map: { clear: async () => {} },
     ...extraPorts,
   };
 

@@ -61,6 +61,7 @@ export function createRuntime(ports: Ports): Runtime {
         ports.notifier.cancelAll(),
         ports.widget.clear(),
         ports.photos.clear(),
+        ports.map.clear(),
         ports.files.clear(),
       ]);
     } finally {

@@ -22,7 +22,8 @@ export async function readMapProvider(styleUrl: string): Promise<MapProvider> {
     ),
   );
   const credit = [...new Set(credits)]
-    .join(' ')
+    .filter(Boolean)
+    .join(' · ')
     .replace(/<[^>]*>|&\w+;/g, (markup) => ENTITIES[markup] ?? '')
     .trim();
   return { styleUrl, credit };

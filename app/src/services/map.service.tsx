@@ -1,4 +1,10 @@
-import { Camera, type CameraRef, Map as NativeMap, Marker } from '@maplibre/maplibre-react-native';
+import {
+  Camera,
+  type CameraRef,
+  Map as NativeMap,
+  Marker,
+  OfflineManager,
+} from '@maplibre/maplibre-react-native';
 import { type ReactNode, useEffect, useRef } from 'react';
 import { Linking, Platform, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -49,6 +55,7 @@ export function createMap(styleUrl: string | undefined): Maps {
   return {
     View: MapView,
     provider: async () => (styleUrl ? readMapProvider(styleUrl) : null),
+    clear: () => OfflineManager.clearAmbientCache(),
     async openDirections(to) {
       try {
         await Linking.openURL(directionsUrl(to, Platform.OS));

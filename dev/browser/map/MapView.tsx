@@ -61,7 +61,7 @@ export function MapView({ mapStyle, camera, markers, onZoom, onFail }: MapViewPr
       });
     return () => map?.remove();
   }, []);
-  useEffect(() => void drawn?.map.setStyle(mapStyle, { diff: false }), [drawn, mapStyle]);
+  useEffect(() => void drawn?.map.setStyle(mapStyle), [drawn, mapStyle]);
   useEffect(() => void drawn?.map.easeTo({ center: camera, zoom: camera.zoom }), [drawn, camera]);
 
   return (

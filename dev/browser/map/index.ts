@@ -15,4 +15,5 @@ export const map: Maps = {
       process.env.EXPO_PUBLIC_MAP_STYLE_URL || `${world.getState().apiUrl}/map/style.json?scheme=${scheme}`,
     ),
   openDirections: async (to) => mapsApp.setState({ link: directionsUrl(to, 'android') }),
+  clear: async () => mapsApp.setState({ link: null }),
 };
