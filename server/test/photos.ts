@@ -42,9 +42,11 @@ export async function tannedPortraitPhoto() {
 
 /** A JPEG of a beach, which the analyser refuses with `no-face`. */
 export function nonFacePhoto() {
-  const beach = `<svg xmlns="http://www.w3.org/2000/svg" width="800" height="600">
-    <rect width="800" height="600" fill="#9fd4f2"/><circle cx="620" cy="130" r="64" fill="#ffd75e"/>
-    <rect y="320" width="800" height="280" fill="#2585b8"/><path d="M0 480Q400 400 800 470V600H0z" fill="#ecd5a4"/>
-  </svg>`;
-  return sharp(Buffer.from(beach)).jpeg().toBuffer();
+  const [width, height] = [800, 600];
+  const beach = cross(range(height), range(width), (y, x) => {
+    if (Math.hypot(x - 620, y - 130) < 64) return [255, 215, 94];
+    if (y < 320) return [159, 212, 242];
+    return y < 470 - 30 * Math.sin(x / 250) ? [37, 133, 184] : [236, 213, 164];
+  });
+  return toJpeg({ data: Buffer.from(beach.flat()), width, height });
 }

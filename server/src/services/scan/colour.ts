@@ -24,6 +24,11 @@ export function luminance({ r, g, b }: Colour): number {
   return 0.2126 * r + 0.7152 * g + 0.0722 * b;
 }
 
+/** CIE L* for all but near black, at a fraction of the cost of `toLab`. */
+export function lightness(colour: Colour): number {
+  return 116 * Math.cbrt(luminance(colour)) - 16;
+}
+
 export function toLab(colour: Colour): Lab {
   return convertRgbToLab65(convertLrgbToRgb(colour));
 }

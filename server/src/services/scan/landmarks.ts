@@ -23,6 +23,12 @@ export const CHEEKS = [
   [346, 347, 330, 266, 425, 411],
 ] as const;
 
+/** Skin that any lens would cover. */
+export const UNDER_EYES = [
+  [228, 229, 230, 231, 120, 119, 118, 117],
+  [448, 449, 450, 451, 349, 348, 347, 346],
+] as const;
+
 export const FOREHEAD = [67, 109, 10, 338, 297, 299, 337, 9, 108, 69] as const;
 
 export const MOUTH = 14;

@@ -10,7 +10,6 @@ export interface Photo {
 }
 
 export const BACKDROP = '#808080';
-const FORMATS = ['jpeg', 'png', 'webp'];
 const WORKING_SIDE = 1500;
 
 export function edit({ data, width, height }: Photo): Sharp {
@@ -34,8 +33,7 @@ function unreadable(): never {
 export async function decodePhoto(file: Uint8Array): Promise<Photo> {
   if (file.length === 0) unreadable();
   const image = sharp(file, { autoOrient: true, failOn: 'error', limitInputPixels: false });
-  const { format, width, height } = await image.metadata().catch(unreadable);
-  if (!FORMATS.includes(format)) unreadable();
+  const { width, height } = await image.metadata().catch(unreadable);
   if (width * height > MAX_MEGAPIXELS * 1e6) {
     throw new Refusal('too-large', `The photo is over ${MAX_MEGAPIXELS} megapixels.`);
   }

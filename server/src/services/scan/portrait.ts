@@ -1,9 +1,10 @@
 import type { Human } from '@vladmandic/human';
 import { CROP_SIDE, cropFace, frameFace, toPhoto } from './align';
 import { detectFaces, type Face } from './detect';
+import type { Point } from './geometry';
 import { CHEEKS, eyeDistance, FOREHEAD, type Mesh, MOUTH, pick } from './landmarks';
 import { locateFace } from './locate';
-import { edit, type Photo, render } from './photo';
+import { BACKDROP, edit, type Photo, render } from './photo';
 import { Refusal } from './refusal';
 
 const MIN_EYE_DISTANCE = 70;
@@ -11,6 +12,11 @@ const MAX_YAW = 18;
 const MAX_PITCH = 25;
 /** In radians. The rough mesh of a tilted head is off by more than this, so it is cropped again. */
 const MAX_TILT = 0.06;
+// The models also fit an upright face to one that is upside down. With this much margin around it, the
+// detector is 0.86 sure or more of a true face, and 0.78 or less of such a misfit.
+const CLOSE_UP_SIDE = 384;
+const MARGIN = 96;
+const MIN_CONFIDENCE = 0.82;
 
 /** A face cropped to the standard frame, with its mesh found twice: as it is and in a mirror. */
 export interface Portrait {
@@ -29,9 +35,17 @@ function requireInView(photo: Photo, mesh: Mesh): void {
 }
 
 async function closeUp(human: Human, crop: Photo): Promise<Face> {
-  const [face] = await detectFaces(human, crop, { iris: true });
-  if (!face) throw new Refusal('no-face', 'No clear face was found in the photo.');
-  return face;
+  const margins = { left: MARGIN, top: MARGIN, right: MARGIN, bottom: MARGIN, background: BACKDROP };
+  const view = await render(edit(crop).resize(CLOSE_UP_SIDE).extend(margins));
+  const [face] = await detectFaces(human, view, { iris: true });
+  if (!face || face.confidence < MIN_CONFIDENCE) {
+    throw new Refusal('no-face', 'No clear face was found in the photo.');
+  }
+  const middle: Point = [CROP_SIDE / 2, CROP_SIDE / 2];
+  return {
+    ...face,
+    mesh: toPhoto(face.mesh, { middle, angle: 0, scale: CROP_SIDE / CLOSE_UP_SIDE }, view.width),
+  };
 }
 
 export async function takePortrait(human: Human, photo: Photo): Promise<Portrait> {

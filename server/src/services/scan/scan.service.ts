@@ -33,8 +33,6 @@ export function createScanService(workers: number, logger: Logger): ScanService 
       filename: new URL('scan.worker.js', import.meta.url).href,
       minThreads: workers,
       maxThreads: workers,
-      // On a busy machine, forecasts come first.
-      niceIncrement: 10,
       // An idle worker's event loop has to keep turning for sharp's buffers to be freed.
       atomics: 'disabled',
     }).on('error', logFailure);

@@ -1,7 +1,7 @@
 import { sort } from 'd3-array';
 import { average, type Colour, luminance, warmth } from './colour';
 import type { Point } from './geometry';
-import { CHEEKS, FOREHEAD, pick } from './landmarks';
+import { CHEEKS, FOREHEAD, pick, UNDER_EYES } from './landmarks';
 import type { Photo } from './photo';
 import { colourAt, pointsInside } from './pixels';
 import type { Portrait } from './portrait';
@@ -13,6 +13,7 @@ const BARE_SHARE = 0.8;
 export interface Skin {
   points: Point[];
   colour: Colour;
+  underEyes: Colour;
 }
 
 /** The middle of the range, which leaves out both shine and shadow. */
@@ -31,10 +32,16 @@ function resembles(colour: Colour, skin: Colour): boolean {
 
 /** The cheeks, and the forehead when it is bare. */
 export function readSkin({ crop, mesh }: Portrait): Skin {
-  const cheeks = CHEEKS.flatMap((cheek) => pointsInside(pick(mesh, cheek), SPACING));
+  const sample = (outline: readonly number[]): Point[] => pointsInside(pick(mesh, outline), SPACING);
+  const cheeks = CHEEKS.flatMap(sample);
   const cheekColour = typicalColour(crop, cheeks);
-  const forehead = pointsInside(pick(mesh, FOREHEAD), SPACING);
-  const bare = forehead.filter((point) => resembles(colourAt(crop, point), cheekColour));
-  const points = bare.length >= BARE_SHARE * forehead.length ? [...cheeks, ...bare] : cheeks;
-  return { points, colour: typicalColour(crop, points) };
+  const isSkin = (point: Point): boolean => resembles(colourAt(crop, point), cheekColour);
+  const forehead = sample(FOREHEAD);
+  const bare = forehead.filter(isSkin).length >= BARE_SHARE * forehead.length;
+  const points = (bare ? [...cheeks, ...forehead] : cheeks).filter(isSkin);
+  return {
+    points,
+    colour: typicalColour(crop, points),
+    underEyes: typicalColour(crop, UNDER_EYES.flatMap(sample)),
+  };
 }

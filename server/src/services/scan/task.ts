@@ -7,5 +7,11 @@ import { loadHuman } from './runtime';
 sharp.cache(false);
 sharp.concurrency(1);
 
+// A stranger's file reaches no decoder but these three.
+sharp.block({ operation: ['VipsForeignLoad'] });
+sharp.unblock({
+  operation: ['VipsForeignLoadJpegBuffer', 'VipsForeignLoadPngBuffer', 'VipsForeignLoadWebpBuffer'],
+});
+
 /** What each worker thread runs. */
 export default createAnalyser(await loadHuman(), await loadAgeModel());

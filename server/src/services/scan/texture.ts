@@ -1,5 +1,5 @@
 import { mean, range, sort } from 'd3-array';
-import { type Colour, luminance, multiply, toLab } from './colour';
+import { type Colour, lightness, multiply, toLab } from './colour';
 import { type Point, step } from './geometry';
 import { blur, type Photo } from './photo';
 import { colourAt } from './pixels';
@@ -9,6 +9,8 @@ const FINE = 2;
 const BROAD = 6;
 const SPOT_RADIUS = 6;
 const ACROSS_SPOT = range(0, Math.PI, Math.PI / 6).map((angle) => step([0, 0], [SPOT_RADIUS, 0], angle));
+/** In L*. One dark mole or a stud counts for no more than a freckle of its size. */
+const DEEPEST_SPOT = 2.5;
 /** The rest is where stray hairs, spectacle frames and deep lines fall. */
 const CALMEST_SHARE = 0.8;
 
@@ -19,18 +21,16 @@ export interface Texture {
 }
 
 /** How much darker a point is than its surroundings in every direction, which a line or an edge is not. */
-function spotDepth(lightness: (point: Point) => number, [x, y]: Point): number {
-  const around = ACROSS_SPOT.map(
-    ([dx, dy]) => (lightness([x + dx, y + dy]) + lightness([x - dx, y - dy])) / 2,
-  );
-  return Math.max(0, Math.min(...around) - lightness([x, y]));
+function spotDepth(level: (point: Point) => number, [x, y]: Point): number {
+  const around = ACROSS_SPOT.map(([dx, dy]) => (level([x + dx, y + dy]) + level([x - dx, y - dy])) / 2);
+  return Math.min(DEEPEST_SPOT, Math.max(0, Math.min(...around) - level([x, y])));
 }
 
 export async function readTexture(crop: Photo, skin: Point[], correction: Colour): Promise<Texture> {
   const fine = await blur(crop, FINE);
   const broad = await blur(crop, BROAD);
   const corrected = (photo: Photo, point: Point): Colour => multiply(colourAt(photo, point), correction);
-  const lightness = (point: Point): number => 116 * Math.cbrt(luminance(corrected(fine, point))) - 16;
+  const level = (point: Point): number => lightness(corrected(fine, point));
 
   const differences = skin.map((point) => {
     const [here, nearby] = [toLab(corrected(fine, point)), toLab(corrected(broad, point))];
@@ -38,6 +38,6 @@ export async function readTexture(crop: Photo, skin: Point[], correction: Colour
   });
   return {
     blotchiness: mean(sort(differences).slice(0, CALMEST_SHARE * skin.length)) ?? 0,
-    spots: Math.sqrt(mean(skin, (point) => spotDepth(lightness, point) ** 2) ?? 0),
+    spots: Math.sqrt(mean(skin, (point) => spotDepth(level, point) ** 2) ?? 0),
   };
 }
