@@ -1,4 +1,4 @@
-import { at, BEACH } from '../support/phone';
+import { at, BEACH, expect } from '../support/phone';
 import { BUY, buy, expire, PLAN, PREMIUM, setStore } from '../support/premium';
 import { tour } from '../support/tour';
 
@@ -22,8 +22,8 @@ tour('the paywall and the subscription', async ({ phone, see }) => {
 
 tour('a plan from its start to its end', async ({ phone, see }) => {
   await phone.open({ ...PREMIUM, time: at('09:00'), uv: BEACH, profile: { defaultSpf: 15 }, path: '/plan' });
-  await see('plan-new', phone.button('Create my plan'));
-  await phone.tap('Create my plan', 'Back');
+  await see('plan-new', phone.button('Create plan'));
+  await phone.tap('Create plan', 'Back');
   await see('today-plan', phone.button('Start planned session'));
   await phone.tap('Start planned session', /^Start \d+ min$/);
   await phone.wait(30);
@@ -38,7 +38,7 @@ tour('a plan from its start to its end', async ({ phone, see }) => {
   await see('plan-schedule', phone.button('Save'));
   await phone.page.getByRole('checkbox', { name: 'Thursday' }).click();
   await phone.tap('Save');
-  await see('plan-day-off', phone.reading(/day 3 of 14: Day off/));
+  await expect(phone.reading(/day 3 of 14: Day off/)).toBeVisible();
   await phone.wait(12 * 24 * 60);
   await see('plan-ended', phone.text('Your plan has ended'));
 });

@@ -5,7 +5,7 @@ import type { ClockStore } from './clock.store';
 import type { Records } from './records';
 import { type Readable, stored } from './stored';
 
-/** The state is the app store's last answer. Without Billing there is none, whatever is stored. */
+/** The state is the app store's last answer. It is null for someone who never subscribed, and without Billing. */
 export interface PremiumStore extends Readable<Entitlement | null> {
   /** Whether the last check failed. */
   unreachable: Readable<boolean>;
@@ -19,11 +19,15 @@ export interface PremiumStore extends Readable<Entitlement | null> {
 export function createPremiumStore(records: Records, clock: ClockStore, billing?: Billing): PremiumStore {
   const last = stored<Entitlement | null>(records, 'entitlement', entitlementSchema, null);
   const unreachable = createStore(() => false);
+  // Answers count in the order of asking, so that a slow check cannot undo a purchase made meanwhile.
+  let [asked, accepted] = [0, 0];
 
-  function accept(answer: Entitlement | undefined): boolean {
-    if (!answer) return false;
+  function accept(answer: Entitlement | undefined, turn: number = ++asked): boolean {
+    if (!answer || turn < accepted) return false;
+    accepted = turn;
+    const everSubscribed = answer.premium || answer.expiresAt !== null;
     // Dated by the phone, so that the answer wins even where the phone's clock is wrong.
-    last.keep({ ...answer, checkedAt: clock.read() });
+    last.keep(everSubscribed ? { ...answer, checkedAt: clock.read() } : null);
     unreachable.setState(false);
     return answer.premium;
   }
@@ -33,13 +37,11 @@ export function createPremiumStore(records: Records, clock: ClockStore, billing?
     getState: () => (billing ? last.getState() : null),
     unreachable,
     async check() {
-      const before = last.getState();
+      const turn = ++asked;
       try {
-        const answer = await billing?.getEntitlement();
-        // A slow check must not undo a purchase that was made meanwhile.
-        if (last.getState() === before) accept(answer);
+        accept(await billing?.getEntitlement(), turn);
       } catch {
-        if (last.getState() === before) unreachable.setState(true);
+        if (turn > accepted) unreachable.setState(true);
       }
     },
     purchase: async (plan) => accept(await billing?.purchase(plan)),

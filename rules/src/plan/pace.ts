@@ -1,5 +1,5 @@
 import { doseLeft, type Exposure, SAFE_PCT, safeMinutes } from '../exposure';
-import type { Shade, SkinType } from '../profile';
+import type { Shade, SkinType, Spf } from '../profile';
 import type { Session } from '../session';
 
 /** A tan fades in about four weeks, so a plan looks no further back for a rated shade. */
@@ -11,6 +11,8 @@ const FULL_SHARE: Record<Shade, number> = { 1: 0.2, 2: 0.6, 3: 0.7, 4: 0.8, 5: 0
 const UPKEEP_SHARE = 0.3;
 /** Under sunscreen the safe minutes are two hours for any skin, which is no length to plan for fair skin. */
 const LONGEST_MIN: Record<SkinType, number> = { 1: 60, 2: 75, 3: 90, 4: 100, 5: 110, 6: 120 };
+/** A weaker sunscreen lets more through in that time, so it gets a part of that length. */
+const LONGEST_SHARE: Record<Spf, number> = { 0: 0.7, 15: 0.8, 30: 0.9, 50: 1, 60: 1 };
 
 export type Aim = 'natural' | 'build' | 'keep';
 
@@ -27,11 +29,14 @@ export function dayShare(aim: Aim, goalShade: Shade, recentDays: number): number
 }
 
 /** A share of the safe minutes. Sun taken earlier in the day comes out of that share. */
-export function plannedMinutes(exposure: Exposure, share: number): number {
-  const { skinType, doseTodayJm2 } = exposure;
+export function plannedMinutes(exposure: Exposure & { spf: Spf }, share: number): number {
+  const { skinType, spf, doseTodayJm2 } = exposure;
   const safe = safeMinutes(exposure).minutes;
   const fresh = doseTodayJm2 > 0 ? safeMinutes({ ...exposure, doseTodayJm2: 0 }).minutes : safe;
-  const whole = Math.max(SHORTEST_PLANNED_MIN, share * Math.min(fresh, LONGEST_MIN[skinType]));
+  const whole = Math.max(
+    SHORTEST_PLANNED_MIN,
+    share * Math.min(fresh, LONGEST_MIN[skinType] * LONGEST_SHARE[spf]),
+  );
   const taken = doseTodayJm2 / (share * doseLeft(SAFE_PCT.formula, skinType, 0));
   return Math.min(safe, Math.round(whole * Math.max(0, 1 - taken)));
 }

@@ -2,7 +2,6 @@ import type { BillingPlan } from '@apricate/rules';
 import { useNavigation } from '@react-navigation/native';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import Info from 'lucide-react-native/icons/info';
 import Lock from 'lucide-react-native/icons/lock';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { type ReactNode, useState } from 'react';
@@ -15,6 +14,7 @@ import { DetailLayout } from '@/layouts/Detail.layout';
 import { useStores } from '@/stores/hooks';
 import { type Feature, FEATURES } from './components/features';
 import { LapsedNotice } from './components/LapsedNotice';
+import { OutcomeLine } from './components/OutcomeLine';
 import { PremiumBanner } from './components/PremiumBanner';
 import { PriceChoice } from './components/PriceChoice';
 import { chargeLabel, PERIODS, renewalTerms } from './components/terms';
@@ -35,7 +35,7 @@ export function PaywallScreen({ feature }: { feature?: Feature }): ReactNode {
   const offer = prices.data?.find((each) => each.plan === plan) ?? prices.data?.[0];
   const footer = offer && (
     <>
-      {outcome && <Notice icon={Info} {...outcome} />}
+      {outcome && <OutcomeLine {...outcome} />}
       <PillButton
         label={offer.trialDays > 0 ? 'Start free trial' : 'Subscribe'}
         large

@@ -13,14 +13,14 @@ import { usePlan, type Whereabouts } from '../hooks/usePlan';
 import { Basis } from './Basis';
 import { DayHero } from './DayHero';
 import { DayList } from './DayList';
-import { FortnightCard, sessionsLabel } from './FortnightCard';
+import { FortnightCard, isSunless, sessionsLabel } from './FortnightCard';
 import { NewPlan } from './NewPlan';
 import { PlanChart } from './PlanChart';
 import { ScheduleSheet } from './Schedule.sheet';
 
 export function CurrentPlan({ plan, ...where }: Whereabouts & { plan: Plan }): ReactNode {
   const [stores, attempt, zone] = [useStores(), useAttempt(), zoneLabel(where.outlook, useNow())];
-  const { days, today, aim, current } = usePlan(plan, where);
+  const { days, today, aim, current, tooStrong } = usePlan(plan, where);
   const [[edit, scheduleSheet], [confirmEnd, endSheet]] = [useSheet(), useSheet()];
 
   if (!current) {
@@ -45,9 +45,15 @@ export function CurrentPlan({ plan, ...where }: Whereabouts & { plan: Plan }): R
       }
       onRefresh={() => stores.forecasts.refresh(where.place, 0)}
     >
-      <DayHero day={current} number={days.indexOf(current) + 1} today={today} outlook={where.outlook} />
+      <DayHero
+        tooStrong={tooStrong}
+        day={current}
+        number={days.indexOf(current) + 1}
+        today={today}
+        outlook={where.outlook}
+      />
       <FortnightCard days={days} today={today} aim={aim} />
-      <DayList plan={plan} days={days} today={today} zone={zone} />
+      {!isSunless(days) && <DayList plan={plan} days={days} today={today} zone={zone} />}
       <Basis {...where} />
       <PillButton label="End this plan" variant="danger-soft" onPress={confirmEnd} />
       <ScheduleSheet {...scheduleSheet} plan={plan} />

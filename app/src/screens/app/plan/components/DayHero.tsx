@@ -7,35 +7,32 @@ import { View } from 'react-native';
 import { PillButton } from '@/components/PillButton';
 import { Sky } from '@/components/Sky';
 import { Text } from '@/components/Text';
+import { spfLabel } from '@/lib/format';
+import { useProfile } from '@/stores/hooks';
+import type { PlanView } from '../hooks/usePlan';
 import { MOVED_TEXTS, useDayLook } from './day-look';
 
-interface Props {
+interface Props extends Pick<PlanView, 'today' | 'tooStrong'> {
   day: PlanDay;
   /** From 1. */
   number: number;
-  today: string;
   outlook: Outlook;
 }
 
 /** The day in hand, under the sky that its session will have. */
-export function DayHero({ day, number, today, outlook }: Props): ReactNode {
-  const { navigate } = useNavigation();
+export function DayHero({ day, number, today, tooStrong, outlook }: Props): ReactNode {
+  const [{ navigate }, { defaultSpf }] = [useNavigation(), useProfile()];
   const { title, note } = useDayLook(day);
   const { session, state, minutes } = day;
   const label = `${dayLabel(day.date, today)} · day ${number} of ${PLAN_DAYS}`;
   const cloudPct = session ? conditionsAt(outlook, session.from).cloudPct : state === 'too-weak' ? 100 : 0;
   return (
-    <View className="gap-6 overflow-hidden rounded-3xl bg-[#0b55b4] p-3">
+    <View className="gap-4 overflow-hidden rounded-3xl bg-[#0b55b4] p-3">
       <Sky
         sunHeight={session || state === 'live' || state === 'too-strong' ? 1 : 0.14}
         cloudPct={cloudPct ?? 0}
       />
-      <View
-        accessible
-        role="group"
-        aria-label={`${label}: ${title}. ${note}`}
-        className="min-h-28 gap-1 px-2 pt-2"
-      >
+      <View accessible role="group" aria-label={`${label}: ${title}. ${note}`} className="min-h-32 px-2 pt-2">
         <Text variant="label" maxFontSizeMultiplier={1} className="text-white">
           {label}
         </Text>
@@ -45,9 +42,14 @@ export function DayHero({ day, number, today, outlook }: Props): ReactNode {
         >
           {title}
         </Text>
-        <Text variant="strong" maxFontSizeMultiplier={1.3} className="w-3/5 text-white tabular-nums">
+        <Text variant="figure" className="w-3/5 font-semibold text-base text-white">
           {note}
         </Text>
+        {session && (
+          <Text variant="note" className="text-white">
+            {spfLabel(defaultSpf)}
+          </Text>
+        )}
       </View>
       <View className="gap-3 rounded-[20px] bg-[#04102c]/70 p-3.5">
         <View className="gap-1">
@@ -60,8 +62,9 @@ export function DayHero({ day, number, today, outlook }: Props): ReactNode {
         </View>
         {session && day.date === today && (
           <PillButton
-            label="Start planned session"
-            icon={Play}
+            label={tooStrong ? 'Too strong for now' : 'Start session'}
+            disabled={tooStrong}
+            icon={tooStrong ? undefined : Play}
             large
             onPress={() => navigate('SessionSetup', { minutes })}
           />

@@ -28,17 +28,20 @@ export function sessionsLabel(count: number): string {
   return `${count} ${count === 1 ? 'session' : 'sessions'}`;
 }
 
+export function isSunless(days: PlanDay[]): boolean {
+  return days.every(({ state }) => state === 'too-weak' || state === 'off' || state === 'rest');
+}
+
 function summary(days: PlanDay[]): string {
   const lengths = days.flatMap(({ session }) => session?.minutes ?? []);
   if (lengths.length === 0) return 'No sessions to come';
   const range = new Set([Math.min(...lengths), Math.max(...lengths)]);
-  return `${sessionsLabel(lengths.length)} to come, of ${[...range].join(' to ')} min`;
+  return `${sessionsLabel(lengths.length)} to come · ${[...range].join('–')}\u00a0min`;
 }
 
-export function FortnightCard({ days, today, aim }: Omit<PlanView, 'current'>): ReactNode {
+export function FortnightCard({ days, today, aim }: Pick<PlanView, 'days' | 'today' | 'aim'>): ReactNode {
   const { goalShade } = useProfile();
-  const states = new Set(days.map(({ state }) => state));
-  if (states.has('too-weak') && !states.has('open') && !states.has('done')) {
+  if (isSunless(days)) {
     return (
       <Notice
         icon={Cloud}

@@ -34,7 +34,7 @@ export function NewPlan({ last = USUAL, children, ...where }: Props): ReactNode 
   );
 
   return (
-    <DetailLayout title="New plan" footer={<PillButton label="Create my plan" large onPress={submit} />}>
+    <DetailLayout title="New plan" footer={<PillButton label="Create plan" large onPress={submit} />}>
       {children}
       <Card>
         <ScheduleFields control={control} />

@@ -11,6 +11,8 @@ import {
   planDays,
   type PlanFacts,
   shiftDate,
+  uvAt,
+  WINDOW_UV,
 } from '@apricate/rules';
 import { useStore } from 'zustand';
 import { useLiveSession, useNow, useProfile, useStores, useTodayTotals } from '@/stores/hooks';
@@ -28,6 +30,8 @@ export interface PlanView {
   /** Today, or the first day of a plan that has yet to start. A plan that has ended has none. */
   current: PlanDay | undefined;
   aim: Aim;
+  /** Whether the sun now is stronger than any that the minutes were planned for. */
+  tooStrong: boolean;
 }
 
 export function usePlanFacts({ place, outlook }: Whereabouts, startDate: string): PlanFacts {
@@ -45,5 +49,6 @@ export function usePlan(plan: Plan, where: Whereabouts): PlanView {
   const days = planDays(plan, facts);
   const { today } = placeCalendar(where.outlook, facts.now);
   const aim = planAim(facts.profile.goalShade, facts.sessions);
-  return { days, today, aim, current: days.find(({ date }) => date >= today) };
+  const tooStrong = (uvAt(where.outlook.curve, facts.now) ?? 0) > WINDOW_UV.high;
+  return { days, today, aim, tooStrong, current: days.find(({ date }) => date >= today) };
 }

@@ -9,8 +9,8 @@ export const FEATURES: Record<Feature, Point & { pitch: string }> = {
   plan: {
     icon: CalendarCheck,
     title: '14-day plan',
-    text: 'Times and rest days that fit your skin and your week.',
-    pitch: 'Two weeks, planned for your skin',
+    text: 'Minutes and rest days that fit your week.',
+    pitch: 'A plan that fits your skin',
   },
   spots: {
     icon: TreePalm,
@@ -21,7 +21,7 @@ export const FEATURES: Record<Feature, Point & { pitch: string }> = {
   scan: {
     icon: ScanFace,
     title: 'Skin scan',
-    text: 'Follow your tone and its evenness from a selfie.',
+    text: 'Follow tone and evenness from a selfie.',
     pitch: 'See how your skin changes',
   },
 };

@@ -4,7 +4,7 @@ import type { Tone } from '@/components/Icon';
 import { BillingError, type BillingFault } from '@/ports';
 import { useStores } from '@/stores/hooks';
 
-interface Outcome {
+export interface Outcome {
   title: string;
   text: string;
   tone: Tone;

@@ -1,4 +1,4 @@
-import { dayLabel, type Plan, type PlanDay } from '@apricate/rules';
+import { dayLabel, daysBetween, type Plan, PLAN_DAYS, type PlanDay } from '@apricate/rules';
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Play from 'lucide-react-native/icons/play';
@@ -8,18 +8,22 @@ import { useStore } from 'zustand';
 import { Card } from '@/components/Card';
 import { Icon, IconBadge } from '@/components/Icon';
 import { PillButton } from '@/components/PillButton';
+import { Row, RowGroup } from '@/components/Rows';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
 import { useStores } from '@/stores/hooks';
 import { useDayLook } from '../../plan/components/day-look';
-import { usePlan, type Whereabouts } from '../../plan/hooks/usePlan';
+import { type PlanView, usePlan, type Whereabouts } from '../../plan/hooks/usePlan';
+import { FEATURES } from '../../premium/components/features';
 import { usePremium } from '../../premium/PremiumGate';
 
-function DayCard({ day, today }: { day: PlanDay; today: string }): ReactNode {
+const ENDED_SHOWS_FOR_DAYS = 3;
+
+function DayCard({ day, today, tooStrong }: PlanView & { day: PlanDay }): ReactNode {
   const { navigate } = useNavigation();
   const { icon, tone, title, note } = useDayLook(day);
   const label = `Your plan · ${dayLabel(day.date, today)}`;
-  const canStart = day.state === 'open' && day.date === today;
+  const canStart = day.state === 'open' && day.date === today && !tooStrong;
   return (
     <Card className="flex-row items-center gap-3 py-3">
       <Tappable
@@ -52,12 +56,18 @@ function DayCard({ day, today }: { day: PlanDay; today: string }): ReactNode {
 }
 
 function CurrentDay({ plan, ...where }: Whereabouts & { plan: Plan }): ReactNode {
-  const { current, today } = usePlan(plan, where);
+  const [{ navigate }, view] = [useNavigation(), usePlan(plan, where)];
   // A session under way has a card of its own.
-  return current && current.state !== 'live' && <DayCard day={current} today={today} />;
+  if (view.current) return view.current.state !== 'live' && <DayCard {...view} day={view.current} />;
+  if (daysBetween(plan.startDate, view.today) >= PLAN_DAYS + ENDED_SHOWS_FOR_DAYS) return null;
+  return (
+    <RowGroup>
+      <Row icon={FEATURES.plan.icon} title="Your plan has ended" onPress={() => navigate('Plan')} />
+    </RowGroup>
+  );
 }
 
-/** The day's plan, for a subscriber who has one running. */
+/** The day's plan, for a subscriber who has one. */
 export function PlanCard(where: Whereabouts): ReactNode {
   const [plan, premium] = [useStore(useStores().plan), usePremium()];
   return plan && premium && <CurrentDay plan={plan} {...where} />;
