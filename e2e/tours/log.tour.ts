@@ -32,7 +32,7 @@ tour('six weeks of history', async ({ phone, see }) => {
 });
 
 tour.describe('on a 12-hour phone', () => {
-  tour.use({ locale: 'en-US' });
+  tour.use({ locale: 'en-US-u-hc-h12' });
 
   tour('an empty log in a weak sun', async ({ phone, see }) => {
     await phone.open({ time: at('16:20'), uv: 2, profile: { skinType: 6 }, path: '/vitamin-d' });

@@ -12,7 +12,7 @@ export function GoalLine({ y }: { y: number }): ReactNode {
 /** Says what the dashed line stands for. */
 export function GoalKey({ label }: { label: string }): ReactNode {
   return (
-    <View className="flex-row items-center gap-1.5">
+    <View className="-mt-1 flex-row items-center justify-center gap-1.5">
       <Svg width={20} height={3}>
         <GoalLine y={1.5} />
       </Svg>

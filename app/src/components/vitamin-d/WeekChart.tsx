@@ -66,12 +66,9 @@ export function WeekChart({ week, small }: { week: VitDDay[]; small?: boolean })
 export function WeekCard({ title }: { title: string }): ReactNode {
   const [{ week, averageIu }, { vitDGoalIu }] = [useVitaminD(), useProfile()];
   return (
-    <Card
-      title={title}
-      note={`An estimated ${countLabel(averageIu)} IU a day`}
-      aside={<GoalKey label={countLabel(vitDGoalIu)} />}
-    >
+    <Card title={title} note={`Estimated average: ${countLabel(averageIu)} IU a day`}>
       <WeekChart week={week} />
+      <GoalKey label={`${countLabel(vitDGoalIu)} IU`} />
     </Card>
   );
 }

@@ -34,12 +34,9 @@ export function ProgressScreen(): ReactNode {
   return (
     <DetailLayout title="Progress">
       <Segmented label="Period" options={PERIODS} value={days} onChange={setDays} />
-      <Card
-        title="Your shade"
-        note={shade ? `Last rated ${SHADE_NAMES[shade]}` : 'Not rated in this period'}
-        aside={<GoalKey label={SHADE_NAMES[goalShade]} />}
-      >
+      <Card title="Your shade" note={shade ? `Last rated ${SHADE_NAMES[shade]}` : 'Not rated in this period'}>
         <ShadeChart trend={trend} />
+        <GoalKey label={SHADE_NAMES[goalShade]} />
         {!shade && (
           <Text variant="note">
             Pick your shade when you save a session, or open one in your log and pick it there.
@@ -59,7 +56,7 @@ export function ProgressScreen(): ReactNode {
           ]}
         />
       </Card>
-      <WeekCard title="Vitamin D, 7 days" />
+      <WeekCard title="Vitamin D, last 7 days" />
     </DetailLayout>
   );
 }

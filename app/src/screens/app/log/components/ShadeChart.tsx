@@ -47,7 +47,10 @@ export function ShadeChart({ trend, small }: { trend: ShadeTrend; small?: boolea
           ))}
         </View>
       )}
-      <View className={cn('overflow-hidden rounded-full', small ? 'w-2.5' : 'w-4')} style={{ height }}>
+      <View
+        className={cn('overflow-hidden rounded-full border border-field-border', small ? 'w-3' : 'w-5')}
+        style={{ height }}
+      >
         {DEEPEST_FIRST.map((shade) => (
           <View key={shade} className="flex-1" style={{ backgroundColor: tones[shade] }} />
         ))}

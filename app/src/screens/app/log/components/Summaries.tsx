@@ -34,7 +34,7 @@ function Summary({ title, figure, note, children }: Props): ReactNode {
             <Icon of={ChevronRight} color="muted" size={14} />
           </View>
           <Text variant="figure">{figure}</Text>
-          <Text variant="axis" className="text-sm font-normal">
+          <Text variant="axis" className="text-[14px] font-normal leading-5">
             {note}
           </Text>
         </View>

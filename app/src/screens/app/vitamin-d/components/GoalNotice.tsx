@@ -29,7 +29,7 @@ const NOTICES: Record<'reached' | GoalObstacle, ComponentProps<typeof Notice>> =
   'too-weak': {
     icon: CloudSun,
     title: 'The sun is too weak for much vitamin D today',
-    text: `UV stays under 3, so more time outside adds little. ${INSTEAD}`,
+    text: `UV stays under 3 all day. ${INSTEAD}`,
   },
   past: {
     icon: CloudSun,

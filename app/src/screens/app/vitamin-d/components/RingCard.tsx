@@ -32,7 +32,7 @@ export function RingCard({ day }: { day: VitDDay }): ReactNode {
         <Text variant="display" className={total.length > 5 ? 'text-4xl' : 'text-5xl leading-14'}>
           {total}
         </Text>
-        <Text variant="axis" className="text-base">
+        <Text variant="axis" className="text-[16px] leading-6">
           of {goal} IU
         </Text>
       </Ring>
