@@ -24,8 +24,6 @@ export interface ScansStore extends Readable<number> {
   take(source: PhotoSource): Promise<Scan | 'cancelled' | 'denied'>;
   /** Sends the photo of a failed scan again. */
   retry(id: string): void;
-  /** Adds or replaces one scan. Throws a SaveError. */
-  save(scan: Scan): void;
   /** Removes the photo too. */
   remove(id: string): Promise<void>;
 }
@@ -96,7 +94,6 @@ export function createScansStore(records: Records, api: Api, clock: ClockStore, 
       const scan = find(id);
       if (scan?.status === 'failed' && maySend()) send(scan);
     },
-    save: (scan) => put(scan.id, scan),
     async remove(id) {
       await ports.photos.remove(id);
       put(id, null);

@@ -1,7 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ButtonRow, PillButton } from '@/components/PillButton';
 import { Points } from '@/components/Points';

@@ -78,7 +78,7 @@ export function GuideScreen({ onTaken }: { onTaken: (id: string) => void }): Rea
       ) : (
         <FaceBanner
           title="Take a clear selfie"
-          text="Photos taken the same way are the ones you can compare."
+          text="Take it the same way every time."
         />
       )}
       <Points points={POINTS} />

@@ -17,7 +17,7 @@ export function ChangesCard({ pair }: { pair: ScanPair }): ReactNode {
           accessible
           role="group"
           aria-label={`${MEASURE_WORDS[measure].name}: ${earlier[measure]}, then ${later[measure]}. ${changeLabel(pair, measure)}`}
-          className="flex-row items-center border-b border-border pb-3"
+          className="-mx-1 flex-row items-center gap-1.5 border-b border-border pb-3"
         >
           <SmallRing scan={earlier} measure={measure} />
           <View className="flex-1 items-center gap-1">

@@ -3,8 +3,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import Camera from 'lucide-react-native/icons/camera';
 import Lock from 'lucide-react-native/icons/lock';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import ScanFace from 'lucide-react-native/icons/scan-face';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { IconBadge } from '@/components/Icon';
 import { PillButton } from '@/components/PillButton';
@@ -25,6 +24,7 @@ const HINTS: Record<ScanFailure, string> = {
   turned: 'Your head is turned. Look straight at the camera.',
   'eyes-hidden': 'We use the whites of your eyes to judge the light. Keep them open, and take off glasses.',
   unreadable: 'The photo could not be read. Use a colour photo with no filter.',
+  busy: 'Our server is busy, or you have made many scans this hour. Try again later.',
   interrupted: 'The app was closed before the result came back. Try again.',
 };
 
@@ -33,12 +33,10 @@ interface Props {
   failure: ScanFailure;
 }
 
-const isPhotoAtFault = (failure: ScanFailure): boolean => scanRefusalSchema.safeParse(failure).success;
-
 export function Failure({ id, failure }: Props): ReactNode {
   return (
     <PhotoCard id={id} title="Couldn't analyse this photo, use a clear, well-lit face" text={HINTS[failure]}>
-      <IconBadge of={isPhotoAtFault(failure) ? ScanFace : WifiOff} tone="danger" large />
+      <IconBadge of={TriangleAlert} tone="danger" large />
     </PhotoCard>
   );
 }
@@ -47,7 +45,8 @@ export function Failure({ id, failure }: Props): ReactNode {
 export function RetryButton({ id, failure }: Props): ReactNode {
   const [{ scans }, { dispatch }, attempt] = [useStores(), useNavigation(), useAttempt()];
   const [premium, consented] = [usePremium(), useConsented()];
-  return premium && consented && !isPhotoAtFault(failure) ? (
+  const refused = scanRefusalSchema.safeParse(failure).success;
+  return premium && consented && !refused ? (
     <PillButton label="Retry" icon={RotateCw} large onPress={() => attempt(() => scans.retry(id))} />
   ) : (
     <PillButton

@@ -16,7 +16,7 @@ interface Props {
 export function PhotoCard({ id, title, text, children }: Props): ReactNode {
   return (
     <Card className="grow items-center justify-center gap-2 py-6">
-      <ScanPhoto id={id} className="aspect-4/5 w-3/5 max-w-60 rounded-3xl" />
+      <ScanPhoto id={id} className="aspect-4/5 w-2/3 max-w-72 rounded-3xl" />
       <View className="-mt-11 rounded-full bg-surface p-1.5">{children}</View>
       <View aria-live="polite" className="gap-2 self-stretch">
         <Text variant="heading" className="text-center">

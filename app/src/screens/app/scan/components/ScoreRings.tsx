@@ -21,14 +21,14 @@ export function ScoreRings({ scan, earlier }: { scan: ScoredScan; earlier?: Scor
   return (
     <View className="-mx-2 flex-row flex-wrap gap-y-5">
       {MEASURES.map((measure) => (
-        <View key={measure} className="w-1/2 items-center gap-1 px-0.5">
+        <View key={measure} className="w-1/2 items-center gap-1 px-1">
           <Ring share={scan[measure] / 100} label={scoreLabel(scan, measure)} size={112}>
             <Text variant="display" className="text-[32px] leading-9">
               {scan[measure]}
             </Text>
             <Text variant="axis">{measure === 'skinAge' ? 'years' : 'of 100'}</Text>
           </Ring>
-          <Text variant="strong" aria-hidden className="grow text-center">
+          <Text variant="strong" aria-hidden className="text-center text-sm">
             {MEASURE_WORDS[measure].name}
           </Text>
           {earlier && <ChangeChip pair={[earlier, scan]} measure={measure} />}

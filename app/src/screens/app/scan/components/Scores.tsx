@@ -13,17 +13,18 @@ import { ScanPhoto } from './ScanPhoto';
 import { ScoreRings } from './ScoreRings';
 
 export function Scores({ scan, earlier }: { scan: ScoredScan; earlier?: ScoredScan }): ReactNode {
-  const [{ navigate }, when] = [useNavigation(), useWhen(scan)];
+  const [{ navigate }, { day, time }] = [useNavigation(), useWhen(scan)];
   return (
     <>
-      <Card className="flex-row flex-wrap items-center">
-        <ScanPhoto id={scan.id} className="h-32 w-24 rounded-2xl" />
-        <View className="shrink grow basis-48 gap-1">
-          <Text variant="heading">{when.full}</Text>
-          <Text variant="note" className="text-foreground">
-            {scan.comment}
-          </Text>
+      <Card className="gap-3">
+        <View className="flex-row items-center gap-4">
+          <ScanPhoto id={scan.id} className="size-24 rounded-2xl" />
+          <View className="flex-1">
+            <Text variant="heading">{day}</Text>
+            <Text variant="note">{time}</Text>
+          </View>
         </View>
+        <Text>{scan.comment}</Text>
       </Card>
       <Card title="Scores" note={earlier && 'With the change since the scan before.'}>
         <ScoreRings scan={scan} earlier={earlier} />
