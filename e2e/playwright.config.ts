@@ -9,7 +9,7 @@ const server = (command, port, env = {}) => ({
   env: { PORT: String(port), ...env },
   timeout: 400_000,
 });
-const noOutsideSettings = { FORECAST_URL: '', DATABASE_URL: '' };
+const noOutsideSettings = { FORECAST_URL: '', AIR_QUALITY_URL: '', DATABASE_URL: '' };
 
 export default defineConfig({
   projects: [
@@ -37,6 +37,11 @@ export default defineConfig({
     ? []
     : [
         server('tsx dev/server/index.ts', PORTS.devServer, noOutsideSettings),
+        server('tsx server/test/serve-upstream.ts', PORTS.upstream),
+        server('npm run build -w server && npm start -w server', PORTS.relay, {
+          ...noOutsideSettings,
+          FORECAST_URL: `http://127.0.0.1:${PORTS.upstream}`,
+        }),
         server('npm run export:web -w dev && tsx e2e/support/host.ts', PORTS.app),
       ],
 });

@@ -53,6 +53,11 @@ export const ports: Ports = {
   widget,
   device: {
     ...device,
+    // In a browser, expo-localization does not know the hour cycle.
+    habits: () => ({
+      ...device.habits(),
+      hour12: !!Intl.DateTimeFormat([], { hour: 'numeric' }).resolvedOptions().hour12,
+    }),
     isActive: () => world.getState().app === 'open',
     onActiveChange: (listener) =>
       world.subscribe(({ app }, before) => app !== before.app && listener(app === 'open')),

@@ -29,7 +29,8 @@ interface Props {
 }
 
 export function PillButton(props: Props): ReactNode {
-  const { label, onPress, icon, iconOnly, variant = 'primary', large, disabled, busy, className } = props;
+  const { label, onPress, icon, iconOnly, large, disabled, busy, className } = props;
+  const { variant = disabled ? 'tertiary' : 'primary' } = props;
   const ink = useThemeColor(INKS[variant]);
   return (
     <Button

@@ -1,3 +1,4 @@
+import { useThemeColor } from 'heroui-native/hooks';
 import { ListGroup } from 'heroui-native/list-group';
 import { Separator } from 'heroui-native/separator';
 import { Switch } from 'heroui-native/switch';
@@ -43,49 +44,64 @@ interface RowProps {
   control?: ReactNode;
 }
 
-export function Row({ title, note, icon, value, danger, onPress, control }: RowProps): ReactNode {
-  const layout = 'min-h-14 flex-1 flex-row items-center gap-3 py-3 pl-4';
-  const content = (
+const ROW = 'min-h-14 flex-row items-center gap-3 py-3 pl-4';
+
+function RowContent({ title, note, icon, value, danger }: RowProps): ReactNode {
+  return (
     <>
       {icon && <Icon of={icon} color={danger ? 'danger-soft-foreground' : 'foreground'} />}
       <ListGroup.ItemContent>
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-          <ListGroup.ItemTitle className={cn('shrink', danger && 'text-danger-soft-foreground')}>
+          <ListGroup.ItemTitle
+            className={cn('max-w-full font-medium', danger && 'text-danger-soft-foreground')}
+          >
             {title}
           </ListGroup.ItemTitle>
-          {value !== undefined && <Text className="shrink text-muted tabular-nums">{value}</Text>}
+          {value !== undefined && <Text className="max-w-full text-muted tabular-nums">{value}</Text>}
         </View>
         {note ? <ListGroup.ItemDescription>{note}</ListGroup.ItemDescription> : null}
       </ListGroup.ItemContent>
     </>
   );
+}
+
+export function Row({ onPress, control, ...row }: RowProps): ReactNode {
+  const spoken = [row.title, row.value, row.note].filter(Boolean).join(': ');
   return (
     <View className="flex-row items-center gap-3 pr-4">
       {onPress ? (
-        <Tappable className={layout} onPress={() => void onPress()}>
-          {content}
+        <Tappable className={cn(ROW, 'flex-1')} onPress={() => void onPress()}>
+          <RowContent {...row} />
           {!control && <Icon of={ChevronRight} color="muted" />}
         </Tappable>
       ) : (
-        <View
-          accessible
-          role="group"
-          aria-label={[title, value, note].filter(Boolean).join(': ')}
-          className={layout}
-        >
-          {content}
+        <View accessible role="group" aria-label={spoken} className={cn(ROW, 'flex-1')}>
+          <RowContent {...row} />
         </View>
       )}
-      {control}
+      {control && <View className="py-2">{control}</View>}
     </View>
   );
 }
 
 type SwitchRowProps = Pick<RowProps, 'title' | 'note' | 'icon'> & Choice<boolean>;
 
+/** The whole row is the switch, since the drawn one is small for a wet thumb. */
 export function SwitchRow({ value, onChange, ...row }: SwitchRowProps): ReactNode {
-  const control = (
-    <Switch aria-label={row.title} hitSlop={14} isSelected={value} onSelectedChange={onChange} />
+  const track = useThemeColor(['field-border', 'accent']);
+  return (
+    <Tappable role="switch" aria-checked={value} className={cn(ROW, 'pr-4')} onPress={() => onChange(!value)}>
+      <RowContent {...row} />
+      <View aria-hidden className="pointer-events-none">
+        <Switch
+          role="none"
+          tabIndex={-1}
+          isSelected={value}
+          animation={{ backgroundColor: { value: track } }}
+        >
+          <Switch.Thumb animation={{ backgroundColor: { value: ['white', 'white'] } }} />
+        </Switch>
+      </View>
+    </Tappable>
   );
-  return <Row {...row} control={control} />;
 }

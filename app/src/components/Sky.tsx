@@ -37,7 +37,7 @@ function moodOf({ sunHeight, cloudPct }: Props): keyof typeof GRADIENTS {
 export function Sky(props: Props): ReactNode {
   const id = useId().replace(/\W/g, '');
   const mood = moodOf(props);
-  const sun = { cx: 156, cy: 128 - 56 * Math.max(0, props.sunHeight) };
+  const sun = { cx: 162, cy: mood === 'night' ? 78 : 96 - 26 * Math.max(0, props.sunHeight) };
   return (
     <View aria-hidden className="absolute inset-0">
       <Svg width="100%" height="100%" viewBox="0 0 1 1" preserveAspectRatio="none">

@@ -11,7 +11,7 @@ export function WelcomeStep({ onAccept }: { onAccept: () => void }): ReactNode {
     <>
       {declined && (
         <Text role="alert" variant="note" className="text-center text-foreground">
-          Apricate can only be used once you accept this. Nothing has been saved.
+          Apricate can only be used once you accept this.
         </Text>
       )}
       <ButtonRow>

@@ -59,11 +59,11 @@ function BestTime({ outlook, day }: TodayProps): ReactNode {
 }
 
 /** Answers at a glance: can I go out now, for how long, and when is best? */
-export function SkyCard({ place, outlook, day }: TodayProps & { place: Place }): ReactNode {
+export function SkyCard({ place, outlook, day, viewOnly }: TodayProps & { place: Place }): ReactNode {
   const { navigate } = useNavigation();
   const [now, { defaultSpf }] = [useNow(), useProfile()];
   const { block, minutes } = useOffer(defaultSpf);
-  const underWay = useLiveSession()?.end === null;
+  const offering = useLiveSession()?.end !== null && !viewOnly;
   const { uv, uvClear, cloudPct } = conditionsAt(outlook, now);
   const spoken = uv === null ? 'unknown' : `${uvLabel(uv)}, ${UV_BANDS[uvBand(uv)].label}`;
   // Where the forecast has UV, the sun is up, whatever the geometry says.
@@ -83,7 +83,7 @@ export function SkyCard({ place, outlook, day }: TodayProps & { place: Place }):
       </View>
       <View className="gap-3 rounded-[20px] bg-[#04102c]/55 p-3.5">
         <View className="flex-row flex-wrap gap-3">
-          {!underWay && (
+          {offering && (
             <Answer
               label="Safe in the sun"
               value={block ? 'Not now' : `${minutes} min`}
@@ -98,12 +98,13 @@ export function SkyCard({ place, outlook, day }: TodayProps & { place: Place }):
           )}
           <BestTime outlook={outlook} day={day} />
         </View>
-        {!underWay && (
+        {offering && (
           <PillButton
             label="Start session"
             icon={Play}
             large
-            disabled={block === 'too-strong'}
+            variant={block ? 'tertiary' : 'primary'}
+            disabled={block === 'too-strong' || block === 'used-up'}
             onPress={() => navigate('SessionSetup')}
           />
         )}
