@@ -31,7 +31,7 @@ export function createAnalyser(human: Human, estimateAge: AgeModel): Analyser {
     requireMeasurable(portrait, eyes, skin);
 
     const correction = lightCorrection(eyes);
-    const texture = await readTexture(portrait.crop, skin.points, correction);
+    const texture = await readTexture(portrait.crop, skin, correction);
     const scores = toScores(multiply(skin.colour, correction), texture, await estimateAge(portrait.crop));
     return { result: { ...scores, comment: writeComment(scores) } };
   }

@@ -34,13 +34,13 @@ function requireInView(photo: Photo, mesh: Mesh): void {
   }
 }
 
+const unclear = (): Refusal => new Refusal('no-face', 'No clear face was found in the photo.');
+
 async function closeUp(human: Human, crop: Photo): Promise<Face> {
   const margins = { left: MARGIN, top: MARGIN, right: MARGIN, bottom: MARGIN, background: BACKDROP };
   const view = await render(edit(crop).resize(CLOSE_UP_SIDE).extend(margins));
   const [face] = await detectFaces(human, view, { iris: true });
-  if (!face || face.confidence < MIN_CONFIDENCE) {
-    throw new Refusal('no-face', 'No clear face was found in the photo.');
-  }
+  if (!face) throw unclear();
   const middle: Point = [CROP_SIDE / 2, CROP_SIDE / 2];
   return {
     ...face,
@@ -61,6 +61,7 @@ export async function takePortrait(human: Human, photo: Photo): Promise<Portrait
   const { crop, face } = level ? first : await frame(toPhoto(first.face.mesh, frameFace(rough), CROP_SIDE));
 
   const mirror = await closeUp(human, await render(edit(crop).flop()));
+  if ((face.confidence + mirror.confidence) / 2 < MIN_CONFIDENCE) throw unclear();
   if (Math.abs(face.yaw - mirror.yaw) / 2 > MAX_YAW || Math.abs(face.pitch + mirror.pitch) / 2 > MAX_PITCH) {
     throw new Refusal('turned', 'The face is turned away from the camera.');
   }

@@ -3,6 +3,7 @@ import { type Colour, lightness, multiply, toLab } from './colour';
 import { type Point, step } from './geometry';
 import { blur, type Photo } from './photo';
 import { colourAt } from './pixels';
+import type { Skin } from './skin';
 
 // Blur radii in pixels. The fine one hides pores and sensor noise; the broad one keeps only the face's shape.
 const FINE = 2;
@@ -11,6 +12,8 @@ const SPOT_RADIUS = 6;
 const ACROSS_SPOT = range(0, Math.PI, Math.PI / 6).map((angle) => step([0, 0], [SPOT_RADIUS, 0], angle));
 /** In L*. One dark mole or a stud counts for no more than a freckle of its size. */
 const DEEPEST_SPOT = 2.5;
+/** In L* above the skin. Shine stands out most on dark skin, where its gaps would pass for spots. */
+const SHINE = 5;
 /** The rest is where stray hairs, spectacle frames and deep lines fall. */
 const CALMEST_SHARE = 0.8;
 
@@ -26,18 +29,20 @@ function spotDepth(level: (point: Point) => number, [x, y]: Point): number {
   return Math.min(DEEPEST_SPOT, Math.max(0, Math.min(...around) - level([x, y])));
 }
 
-export async function readTexture(crop: Photo, skin: Point[], correction: Colour): Promise<Texture> {
+export async function readTexture(crop: Photo, skin: Skin, correction: Colour): Promise<Texture> {
   const fine = await blur(crop, FINE);
   const broad = await blur(crop, BROAD);
   const corrected = (photo: Photo, point: Point): Colour => multiply(colourAt(photo, point), correction);
   const level = (point: Point): number => lightness(corrected(fine, point));
 
-  const differences = skin.map((point) => {
+  const brightest = lightness(multiply(skin.colour, correction)) + SHINE;
+  const matt = skin.points.filter((point) => lightness(corrected(broad, point)) < brightest);
+  const differences = matt.map((point) => {
     const [here, nearby] = [toLab(corrected(fine, point)), toLab(corrected(broad, point))];
     return Math.hypot(here.l - nearby.l, here.a - nearby.a, here.b - nearby.b);
   });
   return {
-    blotchiness: mean(sort(differences).slice(0, CALMEST_SHARE * skin.length)) ?? 0,
-    spots: Math.sqrt(mean(skin, (point) => spotDepth(level, point) ** 2) ?? 0),
+    blotchiness: mean(sort(differences).slice(0, CALMEST_SHARE * matt.length)) ?? 0,
+    spots: Math.sqrt(mean(matt, (point) => spotDepth(level, point) ** 2) ?? 0),
   };
 }
