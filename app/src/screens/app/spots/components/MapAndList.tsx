@@ -37,6 +37,11 @@ export function MapAndList({ found, header }: { found: Found; header: ReactEleme
     list.current?.scrollToItem({ item: spot, animated });
   }
 
+  function showAll(): void {
+    focus.showAll();
+    list.current?.scrollToTop({ animated });
+  }
+
   return (
     <>
       {hasMap && (
@@ -47,7 +52,13 @@ export function MapAndList({ found, header }: { found: Found; header: ReactEleme
           onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
         >
           {width > 0 && (
-            <SpotMap found={found} focus={focus} onPress={pressPin} onFail={() => setHasMap(false)} />
+            <SpotMap
+              found={found}
+              focus={focus}
+              onPress={pressPin}
+              onShowAll={showAll}
+              onFail={() => setHasMap(false)}
+            />
           )}
         </View>
       )}

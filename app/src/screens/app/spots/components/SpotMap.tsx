@@ -1,5 +1,5 @@
 import type { Spot } from '@apricate/rules';
-import { useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useThemeColor } from 'heroui-native/hooks';
 import Maximize from 'lucide-react-native/icons/maximize';
 import { type ReactNode, useMemo } from 'react';
@@ -24,6 +24,7 @@ function useMapStyle(): { mapStyle: string | PlainMapStyle; caption: string } {
     queryKey: ['map-provider', scheme],
     queryFn: () => map.provider(scheme),
     staleTime: Infinity,
+    placeholderData: keepPreviousData,
     refetchInterval: ({ state }) => state.status === 'error' && ASK_AGAIN_MS,
   });
   const color = useThemeColor('default');
@@ -43,11 +44,12 @@ interface Props {
   found: Found;
   focus: MapFocus;
   onPress: (spot: Spot) => void;
+  onShowAll: () => void;
   onFail: () => void;
 }
 
 /** Fills its parent. */
-export function SpotMap({ found: { place, spots }, focus, onPress, onFail }: Props): ReactNode {
+export function SpotMap({ found: { place, spots }, focus, onPress, onShowAll, onFail }: Props): ReactNode {
   const { map } = useStores().ports;
   const { mapStyle, caption } = useMapStyle();
   const pins = groupPins(spots, focus.zoom, focus.selectedId).map(({ spot, more }): MapMarker => {
@@ -77,14 +79,8 @@ export function SpotMap({ found: { place, spots }, focus, onPress, onFail }: Pro
         onZoom={focus.onZoom}
         onFail={onFail}
       />
-      <View className="absolute top-2 right-2">
-        <PillButton
-          label="Show all spots"
-          icon={Maximize}
-          iconOnly
-          variant="tertiary"
-          onPress={focus.showAll}
-        />
+      <View className="absolute top-2 right-2 rounded-full bg-surface">
+        <PillButton label="Show all spots" icon={Maximize} iconOnly variant="ghost" onPress={onShowAll} />
       </View>
       {caption !== '' && (
         <View className="absolute right-0 bottom-0 max-w-[90%] rounded-tl-xl bg-surface py-0.5 pr-5 pl-2">

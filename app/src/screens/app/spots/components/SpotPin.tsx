@@ -16,8 +16,8 @@ interface Props {
 
 /** The UV now in its band's colour, with a count of the spots that share the pin. */
 export function SpotPin({ uv, more, selected }: Props): ReactNode {
-  const [surface, foreground, plain] = useThemeColor(['surface', 'foreground', 'default']);
-  const { color, ink } = uv === null ? { color: plain, ink: foreground } : UV_BANDS[uvBand(uv)];
+  const [surface, foreground, muted] = useThemeColor(['surface', 'foreground', 'muted']);
+  const { color, ink } = uv === null ? { color: muted, ink: surface } : UV_BANDS[uvBand(uv)];
   return (
     <View style={PIN}>
       <Svg {...PIN}>

@@ -1,4 +1,4 @@
-import type { Spot } from '@apricate/rules';
+import { type Spot, UV_BANDS, uvBand, uvLabel } from '@apricate/rules';
 import { cn } from 'heroui-native/utils';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
@@ -6,24 +6,22 @@ import { View } from 'react-native';
 import { BandChip } from '@/components/BandChip';
 import { Card } from '@/components/Card';
 import { uvInWords } from '@/components/HourlyChart';
-import { IconBadge } from '@/components/Icon';
+import { Icon } from '@/components/Icon';
 import { PillButton } from '@/components/PillButton';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
 import { distanceLabel, SPOT_KINDS } from './spot-labels';
 
-function Reading({ label, uv }: { label: string; uv: number | null }): ReactNode {
+function Reading({ label, uv, chip }: { label: string; uv: number | null; chip?: boolean }): ReactNode {
   return (
-    <View className="max-w-full flex-row flex-wrap items-center gap-x-1.5">
-      <Text variant="axis" className="min-w-7">
-        {label}
-      </Text>
-      {uv === null ? (
-        <Text variant="strong" className="py-1 text-sm">
-          Unknown
-        </Text>
-      ) : (
+    <View className="min-h-7 max-w-full flex-row flex-wrap content-center items-center gap-x-1.5">
+      <Text variant="axis">{label}</Text>
+      {chip && uv !== null ? (
         <BandChip uv={uv} withNumber />
+      ) : (
+        <Text variant="strong" className="shrink text-sm tabular-nums">
+          {uv === null ? 'Unknown' : `${uvLabel(uv)} ${UV_BANDS[uvBand(uv)].label}`}
+        </Text>
       )}
     </View>
   );
@@ -45,19 +43,19 @@ export function SpotRow({ spot, selected, onOpen, onShow }: Props): ReactNode {
       <Tappable
         aria-label={`${name}. ${kind.label}, ${distance}. Now ${uvInWords(uvNow)}, peak ${uvInWords(uvPeak)}${selected ? '. Selected' : ''}`}
         onPress={onOpen}
-        className="gap-2.5 p-3"
+        className="gap-2 px-3.5 py-3"
       >
-        <View className={cn('flex-row items-center gap-3', onShow && 'pr-12')}>
-          <IconBadge of={kind.icon} />
-          <View className="flex-1">
-            <Text variant="strong">{name}</Text>
-            <Text variant="note" className="tabular-nums">
+        <View className={cn('gap-0.5', onShow && 'pr-12')}>
+          <Text variant="strong">{name}</Text>
+          <View className="flex-row items-center gap-1.5">
+            <Icon of={kind.icon} size={16} color="accent-soft-foreground" />
+            <Text variant="note" className="shrink tabular-nums">
               {kind.label} · {distance}
             </Text>
           </View>
         </View>
-        <View className="flex-row flex-wrap gap-x-3 gap-y-1.5 pl-1">
-          <Reading label="Now" uv={uvNow} />
+        <View className="flex-row flex-wrap justify-between gap-x-2">
+          <Reading label="UV now" uv={uvNow} chip />
           <Reading label="Peak" uv={uvPeak} />
         </View>
       </Tappable>

@@ -29,8 +29,7 @@ function summary({ spots, place }: Found): string {
 export function SpotSearch({ place }: { place: Place }): ReactNode {
   const { navigate } = useNavigation();
   const [radiusKm, setRadiusKm] = useState(NEAR_KM);
-  const { found, error, isFetching, refetch } = useSpots(place, radiusKm);
-  const searching = found?.radiusKm !== radiusKm;
+  const { found, searching, error, isFetching, refetch } = useSpots(place, radiusKm);
   const retry = { label: 'Retry', busy: isFetching, onPress: refetch };
   const widen = { label: `Look within ${WIDE_KM} km`, onPress: () => setRadiusKm(WIDE_KM) };
   const move = { label: 'Choose another place', onPress: () => navigate('Places') };
@@ -40,6 +39,7 @@ export function SpotSearch({ place }: { place: Place }): ReactNode {
   if (!found?.spots.length) {
     return (
       <DetailLayout title={TITLE} aside={aside}>
+        {radiusKm !== NEAR_KM && radius}
         {error && !found ? (
           <StateCard
             icon={WifiOff}
@@ -57,7 +57,6 @@ export function SpotSearch({ place }: { place: Place }): ReactNode {
             action={radiusKm < WIDE_KM ? widen : move}
           />
         )}
-        {error && radiusKm !== NEAR_KM && radius}
       </DetailLayout>
     );
   }
@@ -68,7 +67,7 @@ export function SpotSearch({ place }: { place: Place }): ReactNode {
         <Text variant="strong" role="heading" aria-live="polite" className="shrink grow-[3] pl-1">
           {searching ? 'Looking for spots…' : summary(found)}
         </Text>
-        <View className="min-w-40 grow">{radius}</View>
+        <View className="min-w-36 grow">{radius}</View>
       </View>
       {error && (
         <Notice

@@ -19,7 +19,7 @@ const wrap = (lon: number): number => lon - 360 * Math.round(lon / 360);
 const northing = (lat: number): number => (Math.asinh(Math.tan(lat * RAD)) / (2 * Math.PI)) * WORLD;
 
 /** Points east and north at zoom 0, the short way round the date line. */
-export function offset(from: Coordinates, to: Coordinates): { x: number; y: number } {
+function offset(from: Coordinates, to: Coordinates): { x: number; y: number } {
   return { x: (wrap(to.lon - from.lon) / 360) * WORLD, y: northing(to.lat) - northing(from.lat) };
 }
 
@@ -50,16 +50,17 @@ export function closeUp(spot: Spot, spots: Spot[], zoom: number): MapCamera {
   return { lat: spot.lat, lon: spot.lon, zoom: Math.max(zoom, Math.min(ZOOM.street, Math.max(...needed))) };
 }
 
-export interface PinGroup {
+interface PinGroup {
   spot: Spot;
   /** How many more spots lie under this pin. */
   more: number;
 }
 
-/** Pins that never overlap. Each stands on a real spot: the selected one, or else the nearest of its group. */
+/** Pins that never overlap. Each stands on a real spot: the selected one, or else its group's nearest beach. */
 export function groupPins(spots: Spot[], zoom: number, selectedId?: string): PinGroup[] {
-  const groups = spots.filter(({ id }) => id === selectedId).map((spot) => ({ spot, more: 0 }));
-  for (const spot of spots.filter(({ id }) => id !== selectedId)) {
+  const rank = ({ id, kind }: Spot): number => (id === selectedId ? 0 : kind === 'beach' ? 1 : 2);
+  const groups: PinGroup[] = [];
+  for (const spot of [...spots].sort((a, b) => rank(a) - rank(b) || a.distanceKm - b.distanceKm)) {
     const over = groups.find((group) => zoom < partingZoom(group.spot, spot));
     if (over) over.more += 1;
     else groups.push({ spot, more: 0 });

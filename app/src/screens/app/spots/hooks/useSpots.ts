@@ -11,12 +11,16 @@ export interface Found {
   spots: Spot[];
 }
 
-type Search = Pick<FreshRead<Found>, 'error' | 'isFetching' | 'refetch'> & { found: Found | undefined };
+interface Search extends Pick<FreshRead<Found>, 'error' | 'isFetching' | 'refetch'> {
+  found: Found | undefined;
+  /** While this is true, `found` is what the search before this one found. */
+  searching: boolean;
+}
 
 /** The spots around a place. Their UV moves each minute, as Today's does, and turns unknown when it is old. */
 export function useSpots(place: Place, radiusKm: number): Search {
   const [{ api }, now] = [useStores(), useNow()];
-  const { data, error, isFetching, refetch } = useFreshRead(
+  const { data, isPlaceholderData, error, isFetching, refetch } = useFreshRead(
     ['spots', place, radiusKm],
     async () => ({ place, radiusKm, spots: await api.spots(place, radiusKm) }),
     1,
@@ -25,5 +29,5 @@ export function useSpots(place: Place, radiusKm: number): Search {
     data && Math.abs(now - data.readAt) > UV_HOLDS_FOR
       ? { ...data, spots: data.spots.map((spot) => ({ ...spot, uvNow: null, uvPeak: null })) }
       : data;
-  return { found, error, isFetching, refetch };
+  return { found, searching: !data || isPlaceholderData, error, isFetching, refetch };
 }
