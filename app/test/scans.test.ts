@@ -145,7 +145,11 @@ test('scores that arrive with the storage full are shown, and stored once there 
 
 test('a launch reads no scan, and a damaged one hides no other', async () => {
   const scan = (id, takenAt) => ({ id, ...WHEN, takenAt, status: 'done', ...RESULT });
-  const { phone, all } = await openScanner({ 'scan/a': scan('a', 1), 'scan/b': '{"id":', 'scan/c': scan('c', 2) });
+  const { phone, all } = await openScanner({
+    'scan/a': scan('a', 1),
+    'scan/b': '{"id":',
+    'scan/c': scan('c', 2),
+  });
   const get = vi.spyOn(phone.ports.storage, 'get');
   await phone.restart();
   expect(get.mock.calls.flat().filter((key) => key.startsWith('scan/'))).toEqual([]);

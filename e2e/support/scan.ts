@@ -12,7 +12,17 @@ export const PAST_SCANS = Object.fromEntries(
     ['2027-06-05', 42, 75, 16, 31],
   ].map(([date, tan, evenness, damage, skinAge]) => [
     `scan/${date}`,
-    { id: date, takenAt: at('09:30', date), date, status: 'done', tan, evenness, damage, skinAge, comment: 'Few spots show.' },
+    {
+      id: date,
+      takenAt: at('09:30', date),
+      date,
+      status: 'done',
+      tan,
+      evenness,
+      damage,
+      skinAge,
+      comment: 'Few spots show.',
+    },
   ]),
 );
 

@@ -65,7 +65,9 @@ test.each([
 });
 
 test('the front camera opens only once it is allowed', async () => {
-  requestCameraPermissionsAsync.mockResolvedValueOnce({ granted: false }).mockResolvedValueOnce({ granted: true });
+  requestCameraPermissionsAsync
+    .mockResolvedValueOnce({ granted: false })
+    .mockResolvedValueOnce({ granted: true });
   expect([await photos.pick('camera', 'a'), await photos.pick('camera', 'b')]).toEqual(['denied', 'picked']);
   expect(launchCameraAsync.mock.calls).toEqual([[{ cameraType: 'front' }]]);
 });
@@ -73,7 +75,10 @@ test('the front camera opens only once it is allowed', async () => {
 test('a cancelled pick and a damaged photo leave no file', async () => {
   launchImageLibraryAsync.mockResolvedValueOnce({ canceled: true, assets: null });
   expect(await photos.pick('gallery', 'a')).toBe('cancelled');
-  ImageManipulator.manipulate.mockReturnValue({ renderAsync: () => Promise.reject(new Error()), release() {} });
+  ImageManipulator.manipulate.mockReturnValue({
+    renderAsync: () => Promise.reject(new Error()),
+    release() {},
+  });
   await expect(photos.pick('gallery', 'a')).rejects.toThrow('damaged');
   expect(allFiles()).toEqual([]);
 });
@@ -92,7 +97,9 @@ test('removing takes one photo, and clearing takes the rest and what a crash lef
 test("a stored photo goes up as multipart through a phone's fetch and FormData", async () => {
   // jest-expo leaves Node's FormData in place of the one that Expo installs on a phone.
   const { installFormDataPatch } = jest.requireActual('expo/src/winter/FormData');
-  globalThis.FormData = installFormDataPatch(jest.requireActual('react-native/Libraries/Network/FormData').default);
+  globalThis.FormData = installFormDataPatch(
+    jest.requireActual('react-native/Libraries/Network/FormData').default,
+  );
   const { NativeRequest } = globalThis.expo.modules.ExpoFetchModule;
   const start = jest.spyOn(NativeRequest.prototype, 'start').mockRejectedValue(new Error('No network.'));
 

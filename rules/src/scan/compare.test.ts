@@ -1,7 +1,17 @@
 import { expect, test } from 'vitest';
 import { clearChange, MEASURES, RETAKE_NOISE, scanPair, scanSchema } from '.';
 
-const SCAN = { id: 'a', takenAt: 1000, date: '2027-06-15', status: 'done', tan: 50, evenness: 50, damage: 50, skinAge: 50, comment: '' };
+const SCAN = {
+  id: 'a',
+  takenAt: 1000,
+  date: '2027-06-15',
+  status: 'done',
+  tan: 50,
+  evenness: 50,
+  damage: 50,
+  skinAge: 50,
+  comment: '',
+};
 
 test.each(MEASURES)('%s changes clearly only beyond its retake noise', (measure) => {
   const noise = RETAKE_NOISE[measure];
@@ -19,7 +29,11 @@ test.each([2000, 1000])('a pair is in the same order whichever scan is chosen fi
 
 test('a failed scan holds no scores', () => {
   expect(scanSchema.parse({ ...SCAN, status: 'failed', failure: 'dark' })).toEqual({
-    id: 'a', takenAt: 1000, date: '2027-06-15', status: 'failed', failure: 'dark',
+    id: 'a',
+    takenAt: 1000,
+    date: '2027-06-15',
+    status: 'failed',
+    failure: 'dark',
   });
 });
 

@@ -76,10 +76,7 @@ export function GuideScreen({ onTaken }: { onTaken: (id: string) => void }): Rea
           action={{ label: 'Open settings', onPress: ports.device.openSettings }}
         />
       ) : (
-        <FaceBanner
-          title="Take a clear selfie"
-          text="Take it the same way every time."
-        />
+        <FaceBanner title="Take a clear selfie" text="Take it the same way every time." />
       )}
       <Points points={POINTS} />
     </DetailLayout>

@@ -13,7 +13,7 @@ import { ScanPhoto } from './ScanPhoto';
 const FIRST_PAGE = 10;
 
 function summaryOf(scan: Scan): string {
-  if (scan.status === 'done') return `Tan\u00a0${scan.tan} · Evenness\u00a0${scan.evenness}`;
+  if (scan.status === 'done') return `Tan ${scan.tan}, evenness ${scan.evenness}`;
   return scan.status === 'pending' ? 'Analysing…' : 'Failed, no scores';
 }
 

@@ -12,7 +12,11 @@ import { TrendChart } from './TrendChart';
 
 /** A year of weekly scans. More dots would run together. */
 const MOST_SCANS = 52;
-const OPTIONS = MEASURES.map((value) => ({ value, label: MEASURE_WORDS[value].short, spoken: MEASURE_WORDS[value].name }));
+const OPTIONS = MEASURES.map((value) => ({
+  value,
+  label: MEASURE_WORDS[value].short,
+  spoken: MEASURE_WORDS[value].name,
+}));
 
 /** `scans` are newest first. */
 export function TrendCard({ scans }: { scans: ScoredScan[] }): ReactNode {
@@ -22,7 +26,9 @@ export function TrendCard({ scans }: { scans: ScoredScan[] }): ReactNode {
   const [first, last] = [shown[0], scans[0]];
   if (!first || !last) return null;
   if (first === last)
-    return <Card title="Trend" note="Scan again in a week or two, in the same spot, to see what has changed." />;
+    return (
+      <Card title="Trend" note="Scan again in a week or two, in the same spot, to see what has changed." />
+    );
   return (
     <Card
       title={MEASURE_WORDS[measure].name}
@@ -32,7 +38,12 @@ export function TrendCard({ scans }: { scans: ScoredScan[] }): ReactNode {
       <Segmented label="Score to chart" options={OPTIONS} value={measure} onChange={setMeasure} />
       <TrendChart scans={shown} ends={[first, last]} measure={measure} />
       <Text variant="note">A score inside the band is no clear change from the first.</Text>
-      <PillButton label="Compare two scans" icon={Columns} variant="tertiary" onPress={() => navigate('CompareScans')} />
+      <PillButton
+        label="Compare two scans"
+        icon={Columns}
+        variant="tertiary"
+        onPress={() => navigate('CompareScans')}
+      />
     </Card>
   );
 }

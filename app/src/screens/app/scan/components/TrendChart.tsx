@@ -22,7 +22,12 @@ interface Props {
 
 /** One score over time, on a band of the values that are no clear change from the first. */
 export function TrendChart({ scans, ends: [first, last], measure }: Props): ReactNode {
-  const [grid, band, line, dot] = useThemeColor(['border', 'accent-soft', 'accent', 'accent-soft-foreground']);
+  const [grid, band, line, dot] = useThemeColor([
+    'border',
+    'accent-soft',
+    'accent',
+    'accent-soft-foreground',
+  ]);
   const [[width, setWidth], today] = [useState(0), useDate()];
   const x = ({ takenAt }: ScoredScan): number =>
     INSET + ((width - 2 * INSET) * (takenAt - first.takenAt)) / (last.takenAt - first.takenAt || 1);
@@ -56,7 +61,13 @@ export function TrendChart({ scans, ends: [first, last], measure }: Props): Reac
                 strokeLinejoin="round"
               />
               {scans.map((scan) => (
-                <Circle key={scan.id} cx={x(scan)} cy={y(scan[measure])} r={scan === last ? 6 : 3.5} fill={dot} />
+                <Circle
+                  key={scan.id}
+                  cx={x(scan)}
+                  cy={y(scan[measure])}
+                  r={scan === last ? 6 : 3.5}
+                  fill={dot}
+                />
               ))}
             </>
           )}
