@@ -8,6 +8,7 @@ import {
   requestForegroundPermissionsAsync,
 } from 'expo-location';
 import type { Locator } from '@/ports';
+import { permissionOf } from './permission';
 
 const FIX_TIMEOUT = 10 * SECOND;
 
@@ -15,14 +16,15 @@ const FIX_TIMEOUT = 10 * SECOND;
 function freshFix(): Promise<LocationObject | null> {
   return new Promise((resolve) => {
     const timer = setTimeout(() => resolve(null), FIX_TIMEOUT);
-    getCurrentPositionAsync({ accuracy: Accuracy.Low })
+    // Closing Android's "turn on location" dialog counts as a return to the app, which would open it again.
+    getCurrentPositionAsync({ accuracy: Accuracy.Low, mayShowUserSettingsDialog: false })
       .then(resolve, () => resolve(null))
       .finally(() => clearTimeout(timer));
   });
 }
 
 export const locator: Locator = {
-  permission: async () => (await getForegroundPermissionsAsync()).status,
+  permission: async () => permissionOf(await getForegroundPermissionsAsync()),
   requestPermission: async () => (await requestForegroundPermissionsAsync()).status,
   async position() {
     const fix =

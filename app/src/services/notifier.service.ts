@@ -22,6 +22,7 @@ import {
 } from 'expo-notifications';
 import { Platform } from 'react-native';
 import type { Notifier, Permission } from '@/ports';
+import { permissionOf } from './permission';
 
 /** Android fixes a channel's importance and vibration when it is first made. To change them, take a new id. */
 const CHANNELS: Record<'safety' | 'daily', NotificationChannelInput> = {
@@ -58,10 +59,7 @@ async function isSafetyChannelOff(): Promise<boolean> {
 }
 
 async function permission(): Promise<Permission> {
-  const { status, canAskAgain } = await getPermissionsAsync();
-  if (status === 'granted') return (await isSafetyChannelOff()) ? 'denied' : 'granted';
-  // Android says "denied" even before its first question.
-  return canAskAgain ? 'undetermined' : 'denied';
+  return (await isSafetyChannelOff()) ? 'denied' : permissionOf(await getPermissionsAsync());
 }
 
 function showInForeground(): void {

@@ -16,11 +16,15 @@ interface FacePart extends Part {
   face: WidgetFace;
 }
 
-function Line({ text, ...style }: { text: string } & TextWidgetStyle): ReactElement {
+function Line({
+  text,
+  lines = 1,
+  ...style
+}: { text: string; lines?: number } & TextWidgetStyle): ReactElement {
   return (
     <TextWidget
       text={text}
-      maxLines={1}
+      maxLines={lines}
       truncate="END"
       allowFontScaling={false}
       style={{ fontFamily: 'Figtree-SemiBold', ...style }}
@@ -68,7 +72,7 @@ function Reading({ face, paint, scale, width }: FacePart & { width: number }): R
       </FlexWidget>
       <FlexWidget>
         <Line text={face.peak} fontSize={12 * scale} color={paint.text} />
-        <Line text={face.updated} fontSize={(face.updated.length > 24 ? 9 : 11) * scale} color={paint.soft} />
+        <Line text={face.updated} fontSize={(face.updated.length > 23 ? 9 : 11) * scale} color={paint.soft} />
       </FlexWidget>
     </FlexWidget>
   );
@@ -81,7 +85,7 @@ function Chart({
   width,
   height,
 }: FacePart & { width: number; height: number }): ReactElement {
-  const [column, tallest] = [width / (face.bars.length + 2.5), height - 44 * scale];
+  const [column, tallest] = [width / (face.bars.length + 2.5), height - 52 * scale];
   const labelled = face.bars.filter(({ label }) => label);
   return (
     <FlexWidget
@@ -130,7 +134,14 @@ function Chart({
           />
         ))}
       </FlexWidget>
-      <Line text={face.source} fontSize={8 * scale} color={paint.soft} />
+      <Line
+        text={face.source}
+        lines={2}
+        width={0.8 * width}
+        textAlign="center"
+        fontSize={8 * scale}
+        color={paint.soft}
+      />
     </FlexWidget>
   );
 }

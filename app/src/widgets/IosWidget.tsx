@@ -10,6 +10,7 @@ import {
   frame,
   lineLimit,
   minimumScaleFactor,
+  multilineTextAlignment,
   padding,
   shapes,
   widgetURL,
@@ -27,7 +28,7 @@ export function IosWidget(look: Partial<WidgetLook>, environment: WidgetEnvironm
   const { face, paint, prompt } = look;
   // The system asks for a placeholder with no props.
   if (!paint || !prompt) return <Spacer modifiers={[containerBackground('#0b55b4', 'widget')]} />;
-  const TALLEST = 76;
+  const TALLEST = 70;
   // A tinted home screen paints everything in one colour, so a solid chip would hide its word.
   const tinted = (environment.widgetRenderingMode ?? 'fullColor') !== 'fullColor';
 
@@ -38,12 +39,13 @@ export function IosWidget(look: Partial<WidgetLook>, environment: WidgetEnvironm
     endPoint: { x: 0.5, y: 1 },
   });
   // The extension applies a Text's modifiers twice, so padding and backgrounds go on a stack around it.
-  const line = (text: string, size: number, color: string): ReactElement => (
+  const line = (text: string, size: number, color: string, lines = 1): ReactElement => (
     <Text
       modifiers={[
         font({ size, weight: size > 12 ? 'bold' : 'semibold', design: 'rounded' }),
         foregroundStyle(color),
-        lineLimit(1),
+        lineLimit(lines),
+        multilineTextAlignment('center'),
         minimumScaleFactor(0.7),
       ]}
     >
@@ -116,7 +118,7 @@ export function IosWidget(look: Partial<WidgetLook>, environment: WidgetEnvironm
           </VStack>
         ))}
       </HStack>
-      {line(face.source, 8, paint.soft)}
+      {line(face.source, 8, paint.soft, 2)}
     </VStack>
   );
 
