@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import {
   buildOutlook,
   clearSkyUv,
+  currentPlanDay,
   DAY,
   highestUv,
   HOUR,
@@ -82,7 +83,8 @@ test('no planned day exceeds its safe minutes, leaves its window or makes a thir
         startAt: now,
         date: new Date(now).toISOString().slice(0, 10),
       };
-      const days = daysOf({ now, profile, place, outlook, sessions, live, doseTodayJm2 }, plan);
+      const facts = { now, profile, place, outlook, sessions, live, doseTodayJm2 };
+      const days = daysOf(facts, plan);
       const planned = days.filter(({ session }) => session);
       const tanning = new Set([
         ...[...sessions, ...(live ? [live] : [])]
@@ -92,6 +94,9 @@ test('no planned day exceeds its safe minutes, leaves its window or makes a thir
       ]);
 
       expect(days).toHaveLength(14);
+      expect(currentPlanDay({ ...PLAN, ...plan }, facts)).toEqual(
+        days.find(({ date }) => date >= dateAt(now)),
+      );
       for (const { date, session, estimate } of planned) {
         const around = [-2, -1, 0, 1, 2].map((by) => Number(tanning.has(shiftDate(date, by))));
         expect(around.join('')).not.toContain('111');

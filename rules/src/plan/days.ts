@@ -49,7 +49,8 @@ function runThrough(date: string, tanning: Set<string>): number {
   return reach(date, -1) + 1 + reach(date, 1);
 }
 
-export function planDays(plan: Draft, facts: PlanFacts): PlanDay[] {
+/** Works out a day by its index. Ask in order, since each planned day bears on those after it. */
+function planner(plan: Draft, facts: PlanFacts): (index: number) => PlanDay {
   const { now, outlook, live } = facts;
   const { skinType, goalShade, defaultSpf: spf } = facts.profile;
   const { today, offsetOn, dateOf } = placeCalendar(outlook, now);
@@ -77,7 +78,7 @@ export function planDays(plan: Draft, facts: PlanFacts): PlanDay[] {
     return findSession({ curve, day, now, times: plan.times, minutesFrom });
   }
 
-  return Array.from({ length: PLAN_DAYS }, (_, index) => {
+  return (index) => {
     const date = shiftDate(plan.startDate, index);
     const offset = offsetOn(date);
     const day = { from: Date.parse(date) - offset, to: Date.parse(date) - offset + DAY };
@@ -101,12 +102,23 @@ export function planDays(plan: Draft, facts: PlanFacts): PlanDay[] {
       estimate: date >= today && knownUntil(outlook.curve, Math.max(now, day.from)) < day.to - HOUR,
       tip: planTip(tipFacts, index),
     };
-  });
+  };
+}
+
+export function planDays(plan: Draft, facts: PlanFacts): PlanDay[] {
+  const dayAt = planner(plan, facts);
+  return Array.from({ length: PLAN_DAYS }, (_, index) => dayAt(index));
+}
+
+/** Today, or the first day of a plan that has yet to start. No planned day comes before it, so it is cheap. */
+export function currentPlanDay(plan: Draft, facts: PlanFacts): PlanDay | null {
+  const index = Math.max(0, daysBetween(plan.startDate, placeCalendar(facts.outlook, facts.now).today));
+  return index < PLAN_DAYS ? planner(plan, facts)(index) : null;
 }
 
 /** A plan starts today, or tomorrow once today's sun is past. */
 export function draftPlan(schedule: Schedule, facts: PlanFacts): Draft {
   const draft = { ...schedule, skipped: [], startDate: placeCalendar(facts.outlook, facts.now).today };
-  const isLate = planDays(draft, facts)[0]?.state === 'past';
+  const isLate = currentPlanDay(draft, facts)?.state === 'past';
   return isLate ? { ...draft, startDate: shiftDate(draft.startDate, 1) } : draft;
 }

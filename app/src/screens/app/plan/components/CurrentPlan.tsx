@@ -1,4 +1,4 @@
-import { dateLabel, type Plan, PLAN_DAYS, shiftDate } from '@apricate/rules';
+import { dateLabel, daysBetween, type Plan, PLAN_DAYS, planDays, shiftDate } from '@apricate/rules';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { Card } from '@/components/Card';
@@ -20,7 +20,8 @@ import { ScheduleSheet } from './Schedule.sheet';
 
 export function CurrentPlan({ plan, ...where }: Whereabouts & { plan: Plan }): ReactNode {
   const [stores, attempt, zone] = [useStores(), useAttempt(), zoneLabel(where.outlook, useNow())];
-  const { days, today, aim, current, tooStrong } = usePlan(plan, where);
+  const { facts, today, current, tooStrong } = usePlan(plan, where);
+  const days = planDays(plan, facts);
   const [[edit, scheduleSheet], [confirmEnd, endSheet]] = [useSheet(), useSheet()];
 
   if (!current) {
@@ -48,11 +49,11 @@ export function CurrentPlan({ plan, ...where }: Whereabouts & { plan: Plan }): R
       <DayHero
         tooStrong={tooStrong}
         day={current}
-        number={days.indexOf(current) + 1}
+        number={daysBetween(plan.startDate, current.date) + 1}
         today={today}
         outlook={where.outlook}
       />
-      <FortnightCard days={days} today={today} aim={aim} />
+      <FortnightCard days={days} today={today} facts={facts} />
       {!isSunless(days) && <DayList plan={plan} days={days} today={today} zone={zone} />}
       <Basis {...where} />
       <PillButton label="End this plan" variant="danger-soft" onPress={confirmEnd} />

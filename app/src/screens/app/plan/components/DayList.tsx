@@ -7,7 +7,6 @@ import { RowGroup } from '@/components/Rows';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
 import { useSheet } from '@/lib/useSheet';
-import type { PlanView } from '../hooks/usePlan';
 import { MOVED_TEXTS, useDayLook } from './day-look';
 import { DaySheet } from './Day.sheet';
 
@@ -38,8 +37,10 @@ function DayRow({ day, name, onPress }: { day: PlanDay; name: string; onPress: (
   );
 }
 
-interface Props extends Pick<PlanView, 'days' | 'today'> {
+interface Props {
   plan: Plan;
+  days: PlanDay[];
+  today: string;
   /** The place's zone, when it is not the phone's. */
   zone: string | undefined;
 }

@@ -1,12 +1,10 @@
-import { type Aim, type PlanDay, WINDOW_UV } from '@apricate/rules';
+import { type Aim, planAim, type PlanDay, type PlanFacts, WINDOW_UV } from '@apricate/rules';
 import Cloud from 'lucide-react-native/icons/cloud';
 import type { ReactNode } from 'react';
 import { Card } from '@/components/Card';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { SHADE_NAMES } from '@/lib/skin';
-import { useProfile } from '@/stores/hooks';
-import type { PlanView } from '../hooks/usePlan';
 import { PlanChart } from './PlanChart';
 
 const AIMS: Record<Aim, { title: (goal: string) => string; text: string }> = {
@@ -39,8 +37,15 @@ function summary(days: PlanDay[]): string {
   return `${sessionsLabel(lengths.length)} to come · ${[...range].join('–')}\u00a0min`;
 }
 
-export function FortnightCard({ days, today, aim }: Pick<PlanView, 'days' | 'today' | 'aim'>): ReactNode {
-  const { goalShade } = useProfile();
+interface Props {
+  days: PlanDay[];
+  today: string;
+  facts: PlanFacts;
+}
+
+export function FortnightCard({ days, today, facts }: Props): ReactNode {
+  const { goalShade } = facts.profile;
+  const aim = planAim(goalShade, facts.sessions);
   if (isSunless(days)) {
     return (
       <Notice

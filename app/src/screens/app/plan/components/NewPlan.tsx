@@ -1,4 +1,4 @@
-import { draftPlan, placeCalendar, planAim, planDays, type Schedule, WEEKDAYS } from '@apricate/rules';
+import { draftPlan, placeCalendar, planDays, type Schedule, WEEKDAYS } from '@apricate/rules';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Card } from '@/components/Card';
@@ -45,9 +45,7 @@ export function NewPlan({ last = USUAL, children, ...where }: Props): ReactNode 
           </Text>
         )}
       </Card>
-      {weekdays.length > 0 && times.length > 0 && (
-        <FortnightCard days={days} today={today} aim={planAim(facts.profile.goalShade, facts.sessions)} />
-      )}
+      {weekdays.length > 0 && times.length > 0 && <FortnightCard days={days} today={today} facts={facts} />}
       <Basis {...where} />
     </DetailLayout>
   );

@@ -1,14 +1,12 @@
 import {
-  type Aim,
+  currentPlanDay,
   type Outlook,
   type Place,
   placeCalendar,
   type Plan,
   PLAN_DAYS,
   PLAN_LOOKBACK_DAYS,
-  planAim,
   type PlanDay,
-  planDays,
   type PlanFacts,
   shiftDate,
   uvAt,
@@ -24,12 +22,11 @@ export interface Whereabouts {
 }
 
 export interface PlanView {
-  days: PlanDay[];
+  facts: PlanFacts;
   /** The place's date now. */
   today: string;
-  /** Today, or the first day of a plan that has yet to start. A plan that has ended has none. */
-  current: PlanDay | undefined;
-  aim: Aim;
+  /** Null once the plan has ended. */
+  current: PlanDay | null;
   /** Whether the sun now is stronger than any that the minutes were planned for. */
   tooStrong: boolean;
 }
@@ -46,9 +43,7 @@ export function usePlanFacts({ place, outlook }: Whereabouts, startDate: string)
 
 export function usePlan(plan: Plan, where: Whereabouts): PlanView {
   const facts = usePlanFacts(where, plan.startDate);
-  const days = planDays(plan, facts);
   const { today } = placeCalendar(where.outlook, facts.now);
-  const aim = planAim(facts.profile.goalShade, facts.sessions);
   const tooStrong = (uvAt(where.outlook.curve, facts.now) ?? 0) > WINDOW_UV.high;
-  return { days, today, aim, tooStrong, current: days.find(({ date }) => date >= today) };
+  return { facts, today, tooStrong, current: currentPlanDay(plan, facts) };
 }
