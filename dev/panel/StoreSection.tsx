@@ -10,7 +10,8 @@ function whileApp(away: 'background' | 'closed', change: () => void): void {
   const { app } = world.getState();
   if (app !== 'closed') world.setState({ app: away });
   change();
-  world.setState({ app });
+  // After a render, so that a closed app's screens are really gone.
+  setTimeout(() => world.setState({ app }));
 }
 
 function buyElsewhere(): void {

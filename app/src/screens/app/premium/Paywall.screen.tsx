@@ -76,7 +76,7 @@ export function PaywallScreen({ feature }: { feature?: Feature }): ReactNode {
         icon={ShieldCheck}
         tone="success"
         title="Every safety feature stays free"
-        text="The UV forecast, timer, alerts, widget, vitamin D and your log need no subscription."
+        text="The UV forecast, timer, alerts, widget, vitamin&nbsp;D and your log need no subscription."
       />
       {offer && (
         <>

@@ -48,6 +48,7 @@ export function CurrentPlan({ plan, ...where }: Whereabouts & { plan: Plan }): R
     >
       <DayHero
         tooStrong={tooStrong}
+        zone={zone}
         day={current}
         number={daysBetween(plan.startDate, current.date) + 1}
         today={today}

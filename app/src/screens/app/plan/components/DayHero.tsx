@@ -17,10 +17,11 @@ interface Props extends Pick<PlanView, 'today' | 'tooStrong'> {
   /** From 1. */
   number: number;
   outlook: Outlook;
+  zone: string | undefined;
 }
 
 /** The day in hand, under the sky that its session will have. */
-export function DayHero({ day, number, today, tooStrong, outlook }: Props): ReactNode {
+export function DayHero({ day, number, today, tooStrong, outlook, zone }: Props): ReactNode {
   const [{ navigate }, { defaultSpf }] = [useNavigation(), useProfile()];
   const { title, note } = useDayLook(day);
   const { session, state, minutes } = day;
@@ -48,6 +49,7 @@ export function DayHero({ day, number, today, tooStrong, outlook }: Props): Reac
         {session && (
           <Text variant="note" className="text-white">
             {spfLabel(defaultSpf)}
+            {zone && ` · ${zone}`}
           </Text>
         )}
       </View>

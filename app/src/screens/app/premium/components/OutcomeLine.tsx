@@ -9,10 +9,13 @@ import type { Outcome } from '../hooks/useCheckout';
 export function OutcomeLine({ title, text, tone }: Outcome): ReactNode {
   return (
     <View role="alert" className={cn('rounded-2xl px-3 py-2', TONES[tone].tint)}>
-      <Text variant="axis" className={cn('text-center font-semibold text-sm', TONES[tone].text)}>
+      <Text
+        variant="axis"
+        className={cn('text-center font-semibold text-[15px] leading-5', TONES[tone].text)}
+      >
         {title}
       </Text>
-      <Text variant="axis" className="text-center font-normal text-sm text-foreground">
+      <Text variant="axis" className="text-center text-foreground">
         {text}
       </Text>
     </View>

@@ -15,7 +15,7 @@ export const FEATURES: Record<Feature, Point & { pitch: string }> = {
   spots: {
     icon: TreePalm,
     title: 'Nearby spots',
-    text: 'Beaches, lakes and lidos, with the UV at each.',
+    text: 'Beaches and lakes, with the UV at each.',
     pitch: 'Find your place in the sun',
   },
   scan: {
