@@ -46,6 +46,17 @@ function dotted(radius: number, gap: number, fill: string) {
   );
 }
 
+/** The picture wrapped around a cylinder and turned, as a head turns. */
+function turnedAside(radians: number) {
+  const data = Buffer.from(pixels.data);
+  for (const [x, y] of cross(range(-270, 270), range(768))) {
+    const from = Math.round(270 * Math.sin(Math.max(-Math.PI / 2, Math.asin(x / 270) - radians)));
+    const offset = (column: number) => (y * 768 + 390 + column) * 3;
+    pixels.data.copy(data, offset(x), offset(from), offset(from + 1));
+  }
+  return edit({ ...pixels, data }).jpeg();
+}
+
 const plain = await scores(sharp(portrait));
 
 describe('what it measures', () => {
@@ -106,6 +117,7 @@ test.each([
     'no-face',
     () => sharp(portrait).extract({ left: 0, top: 200, width: 768, height: 568 }),
   ],
+  ['a head turned aside', 'turned', () => turnedAside(-0.7)],
   ['sunglasses', 'eyes-hidden', () => lenses('#000d')],
   ['opaque sunglasses', 'eyes-hidden', () => lenses('#111')],
   ['tinted lenses', 'eyes-hidden', () => lenses('#03a5')],

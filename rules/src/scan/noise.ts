@@ -3,8 +3,8 @@
  * than this is "no clear change". docs/skin-analysis.md says how it was measured.
  */
 export const RETAKE_NOISE: Record<'tan' | 'evenness' | 'damage' | 'skinAge', number> = {
-  tan: 8,
-  evenness: 8,
-  damage: 8,
+  tan: 7,
+  evenness: 4,
+  damage: 5,
   skinAge: 5,
 };

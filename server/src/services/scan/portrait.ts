@@ -8,7 +8,8 @@ import { BACKDROP, edit, type Photo, render } from './photo';
 import { Refusal } from './refusal';
 
 const MIN_EYE_DISTANCE = 70;
-const MAX_YAW = 18;
+/** As Human reports it, which is about half the true turn. Posed portraits reach 12. */
+const MAX_YAW = 13;
 const MAX_PITCH = 25;
 /** In radians. The rough mesh of a tilted head is off by more than this, so it is cropped again. */
 const MAX_TILT = 0.06;

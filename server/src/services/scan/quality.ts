@@ -57,12 +57,14 @@ export function requireMeasurable(portrait: Portrait, eyes: Eyes, skin: Skin): v
     throw new Refusal('dark', 'The light is too harsh: the face is overexposed.');
   }
   if (sharpness(portrait) < MIN_SHARPNESS) throw new Refusal('blurred', 'The face is blurred.');
+  if (Math.abs(warmth(skin.colour)) + Math.abs(warmth(eyes.white)) < MIN_WARMTH_OVER_WHITE) {
+    throw new Refusal('unreadable', 'The photo has no colour.');
+  }
 
   const closed = eyes.opening < MIN_OPENING || white < MIN_EYE_CONTRAST * eyes.dark;
-  if (closed || shaded) {
-    throw new Refusal('eyes-hidden', 'The eyes are closed or in shadow.');
-  }
-  if (warmth(skin.colour) - warmth(eyes.white) < MIN_WARMTH_OVER_WHITE) {
-    throw new Refusal('unreadable', 'The skin shows no natural colour, as in a black-and-white photo.');
+  // In a squint the brightest thing between the lashes is eyelid, which is as warm as the skin.
+  const squinting = warmth(skin.colour) - warmth(eyes.white) < MIN_WARMTH_OVER_WHITE;
+  if (closed || shaded || squinting) {
+    throw new Refusal('eyes-hidden', 'The whites of the eyes are hidden or in shadow.');
   }
 }
