@@ -23,4 +23,4 @@ USER node
 EXPOSE 8787
 HEALTHCHECK --interval=30s --timeout=5s --start-period=15s \
   CMD ["node", "-e", "fetch(`http://127.0.0.1:${process.env.PORT}/health`).then(({ ok }) => process.exit(ok ? 0 : 1))"]
-CMD ["node", "server/dist/index.js"]
+CMD ["node", "--max-old-space-size=1024", "server/dist/index.js"]

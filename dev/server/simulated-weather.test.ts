@@ -9,6 +9,7 @@ const forecasts = createForecastService({
   weather: createSimulatedWeather(devNow),
   database: undefined,
   now: devNow,
+  mostCells: 100,
 });
 
 async function forecastAt(time: number, lat: number, lon: number) {

@@ -46,6 +46,15 @@ describe('the cache', () => {
     expect(upstream.requests.slice(2).map(({ query }) => query.get('latitude'))).toEqual(['1,3', '1,3']);
   });
 
+  it('is bounded, and lets the cell that has gone unused longest go', async () => {
+    const { services, forecast, upstream } = await startRelay(NOON, {}, { FORECAST_CACHE_CELLS: '100' });
+    await forecast();
+    await services.forecasts.getMany(Array.from({ length: 100 }, (_, lon) => ({ lat: 0, lon })));
+    await forecast(0, 99);
+    await forecast();
+    expect(upstream.requests.map(({ places }) => places.length)).toEqual([1, 1, 100, 100, 1, 1]);
+  });
+
   it('does not take a reading from the future for a fresh one', async () => {
     const { forecast, clock } = await startRelay(NOON);
     await forecast();

@@ -86,7 +86,10 @@ function keysOf({ name, otherNames, weight }: Listed): Map<string, number> {
 
 function toTextList(texts: string[]): TextList {
   let end = 0;
-  return { text: texts.join(''), starts: Uint32Array.from(['', ...texts], ({ length }) => (end += length)) };
+  return {
+    bytes: Buffer.from(texts.join(''), 'utf16le'),
+    starts: Uint32Array.from(['', ...texts], ({ length }) => (end += length)),
+  };
 }
 
 function buildIndex(listed: Listed[]): PlaceIndex {

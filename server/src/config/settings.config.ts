@@ -14,6 +14,7 @@ const settingsSchema = z.object({
   AIR_QUALITY_URL: webAddress.optional(),
   FORECAST_API_KEY: z.string().optional(),
   FORECAST_CONCURRENCY: count.default(4),
+  FORECAST_CACHE_CELLS: count.min(100).default(2000),
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// address' }).optional(),
   REQUESTS_PER_MINUTE: count.default(120),
   SCANS_PER_HOUR: count.default(20),

@@ -6,11 +6,24 @@ import { parseAccept } from 'hono/utils/accept';
 const COMPRESS_FROM_BYTES = 1200;
 
 interface Encoded {
-  plain: Uint8Array<ArrayBuffer>;
-  gzip?: Uint8Array<ArrayBuffer>;
+  bytes: Uint8Array<ArrayBuffer>;
+  isGzip: boolean;
 }
 
-const encodings = new WeakMap<object, Encoded>();
+const sentPlain = new WeakMap<object, Encoded>();
+const sentCompressed = new WeakMap<object, Encoded>();
+
+function encode(body: object, mayCompress: boolean): Encoded {
+  const sent = mayCompress ? sentCompressed : sentPlain;
+  const known = sent.get(body);
+  if (known) return known;
+  const json = JSON.stringify(body);
+  const isGzip = mayCompress && json.length >= COMPRESS_FROM_BYTES;
+  // The copy lets go of zlib's much larger working buffer.
+  const encoded = { bytes: isGzip ? new Uint8Array(gzipSync(json)) : Buffer.from(json), isGzip };
+  sent.set(body, encoded);
+  return encoded;
+}
 
 function acceptsGzip(c: Context): boolean {
   return parseAccept(c.req.header('Accept-Encoding') ?? '').some(({ type, q }) => type === 'gzip' && q > 0);
@@ -25,15 +38,12 @@ export function cacheableJson<Body extends object>(
   body: Body,
   maxAgeSeconds: number,
 ): Response & TypedResponse<Body, 200, 'json'> {
-  const encoded: Encoded = encodings.get(body) ?? { plain: Buffer.from(JSON.stringify(body)) };
-  encodings.set(body, encoded);
-  const compress = encoded.plain.length >= COMPRESS_FROM_BYTES && acceptsGzip(c);
-  const bytes = compress ? (encoded.gzip ??= gzipSync(encoded.plain)) : encoded.plain;
+  const { bytes, isGzip } = encode(body, acceptsGzip(c));
   const headers = {
     'Content-Type': 'application/json',
     'Cache-Control': `public, max-age=${maxAgeSeconds}`,
     Vary: 'Accept-Encoding',
-    ...(compress && { 'Content-Encoding': 'gzip' }),
+    ...(isGzip && { 'Content-Encoding': 'gzip' }),
   };
   return new Response(bytes, { headers }) as Response & TypedResponse<Body, 200, 'json'>;
 }

@@ -1,5 +1,5 @@
 import type { MiddlewareHandler } from 'hono';
-import { routePath } from 'hono/route';
+import { matchedRoutes } from 'hono/route';
 import type { Logger } from 'pino';
 
 /** One line a request. It names the route that matched, so nothing that a caller sent reaches the log. */
@@ -8,6 +8,7 @@ export function requestLog(logger: Logger): MiddlewareHandler {
     const started = performance.now();
     await next();
     const ms = Math.round(performance.now() - started);
-    logger.info({ method: c.req.method, route: routePath(c, -1), status: c.res.status, ms }, 'request');
+    const route = matchedRoutes(c).findLast(({ method }) => method !== 'ALL')?.path;
+    logger.info({ method: c.req.method, route, status: c.res.status, ms }, 'request');
   };
 }

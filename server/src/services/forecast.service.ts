@@ -24,7 +24,7 @@ export interface ForecastService {
 export function createForecastService(sources: ReadingSources): ForecastService {
   const { now } = sources;
   const read = createReadingCache(sources);
-  const presented = new LRUCache<CachedReading, Map<string, Forecast>>({ max: 1000 });
+  const presented = new LRUCache<CachedReading, Map<string, Forecast>>({ max: 600 });
 
   /** The zone is the caller's own, since a cell can straddle a border. */
   function present(cached: CachedReading, place: Coordinates): Forecast {

@@ -32,7 +32,12 @@ export interface Services extends Omit<Surroundings, 'weather'> {
 export function createServices({ settings, logger, weather, now }: Surroundings): Services {
   const trustedProxies = settings.TRUSTED_PROXIES;
   const database = settings.DATABASE_URL ? connectDatabase(settings.DATABASE_URL, logger) : undefined;
-  const forecasts = createForecastService({ weather, database, now });
+  const forecasts = createForecastService({
+    weather,
+    database,
+    now,
+    mostCells: settings.FORECAST_CACHE_CELLS,
+  });
   const scans = createScanService(settings.SCAN_WORKERS, logger);
 
   return {
@@ -48,6 +53,6 @@ export function createServices({ settings, logger, weather, now }: Surroundings)
     async close() {
       await scans.close();
       await database?.close();
-},
+    },
   };
 }

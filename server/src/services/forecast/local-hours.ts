@@ -8,7 +8,7 @@ const STEP = 15 * MINUTE;
 
 type LocalHour = Pick<ForecastHour, 'time' | 'at'>;
 
-const weeks = new LRUCache<string, LocalHour[]>({ max: 500 });
+const weeks = new LRUCache<string, LocalHour[]>({ max: 200 });
 
 /** A zone's whole hours for seven days from its last midnight. A clock change repeats or skips a label. */
 export function localHours(timezone: string, now: number): LocalHour[] {

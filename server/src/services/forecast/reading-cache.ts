@@ -8,7 +8,6 @@ import type { CachedReading, WeatherSource } from './reading';
 import { valueAt } from './resample';
 import { shareReadings } from './shared-readings';
 
-const MOST_CELLS = 3000;
 const FRESH_FOR = 30 * MINUTE;
 /** After a read that brought nothing better, the old reading is served this long before the next try. */
 const RETRY_AFTER = 30 * SECOND;
@@ -19,6 +18,7 @@ export interface ReadingSources {
   weather: WeatherSource;
   database: Database | undefined;
   now: () => number;
+  mostCells: number;
 }
 
 type Outcome = CachedReading | ProblemError;
@@ -46,8 +46,9 @@ export function createReadingCache({
   weather,
   database,
   now,
+  mostCells,
 }: ReadingSources): (places: Coordinates[]) => Promise<Outcome[]> {
-  const cells = new LRUCache<number, { cached: CachedReading; triedAt: number }>({ max: MOST_CELLS });
+  const cells = new LRUCache<number, { cached: CachedReading; triedAt: number }>({ max: mostCells });
   const shared = database && shareReadings(database);
   const refreshes = new Map<number, { done: Promise<unknown>; doneOrLate: Promise<unknown> }>();
 

@@ -5,7 +5,7 @@ import * as zonesAlikeToday from 'geo-tz/now';
 import { LRUCache } from 'lru-cache';
 
 // By default, every border that has been read stays in memory.
-namedZones.setCache({ store: new LRUCache({ max: 200 }) });
+namedZones.setCache({ store: new LRUCache({ max: 50 }) });
 
 const zones = new LRUCache<number, string>({ max: 50_000 });
 

@@ -67,14 +67,14 @@ function countTypos(typed: string, name: string): number {
 export function matchDespiteTypos({ names, wellKnown }: PlaceIndex, key: string, accepts: Accepts): Match[] {
   const allowed = TYPO_FROM_LENGTHS.filter((length) => key.length >= length).length;
   if (allowed === 0) return [];
-  const { text, starts } = names.keys;
+  const { bytes, starts } = names.keys;
 
   function scan(positions: Uint32Array, rightLetter: number): Match[] {
     const matches: Match[] = [];
     positions.forEach((at) => {
       const start = starts[at] ?? 0;
       if (Math.abs((starts[at + 1] ?? 0) - start - key.length) > allowed) return;
-      if (text.charCodeAt(start + rightLetter) !== key.charCodeAt(rightLetter)) return;
+      if (bytes.readUInt16LE(2 * (start + rightLetter)) !== key.charCodeAt(rightLetter)) return;
       const typos = countTypos(key, textAt(names.keys, at));
       const place = names.place[at] ?? 0;
       if (typos > allowed || !accepts(place)) return;

@@ -8,10 +8,10 @@ export const PLACE_INDEX_FILE = join(
   '../dist/places.bin',
 );
 
-/** Many short texts held as one, which takes a fifth of the memory and gives the collector nothing to do. */
+/** Many short texts end to end in UTF-16. They load without being copied, and stay off the heap. */
 export interface TextList {
-  text: string;
-  /** Where each text starts, and then where the last one ends. */
+  bytes: Buffer;
+  /** Where each text starts, in characters, and then where the last one ends. */
   starts: Uint32Array;
 }
 
@@ -27,8 +27,8 @@ export interface PlaceIndex {
   areas: { labels: TextList; words: TextList };
 }
 
-export function textAt({ text, starts }: TextList, position: number = 0): string {
-  return text.slice(starts[position], starts[position + 1]);
+export function textAt({ bytes, starts }: TextList, position: number = 0): string {
+  return bytes.toString('utf16le', 2 * (starts[position] ?? 0), 2 * (starts[position + 1] ?? 0));
 }
 
 export async function loadPlaceIndex(): Promise<PlaceIndex> {
