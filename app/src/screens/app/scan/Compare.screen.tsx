@@ -24,13 +24,13 @@ export function CompareScansScreen({ navigation, route }: ScreenProps<'CompareSc
         <>
           <Card className="flex-row gap-3">
             <CompareSide
-              label="Earlier"
+              label="Earlier scan"
               scan={earlier}
               others={others}
               onChange={(scan) => choose(scanPair(scan, later))}
             />
             <CompareSide
-              label="Later"
+              label="Later scan"
               scan={later}
               others={others}
               onChange={(scan) => choose(scanPair(earlier, scan))}

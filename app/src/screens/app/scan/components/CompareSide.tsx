@@ -25,7 +25,7 @@ export function CompareSide({ label, scan, others, onChange }: Props): ReactNode
   return (
     <>
       <Tappable
-        aria-label={`${label} scan: ${full}`}
+        aria-label={`${label}: ${full}`}
         disabled={others.length === 0}
         onPress={choose}
         className="flex-1 gap-2"

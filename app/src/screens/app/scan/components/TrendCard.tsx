@@ -37,7 +37,7 @@ export function TrendCard({ scans }: { scans: ScoredScan[] }): ReactNode {
     >
       <Segmented label="Score to chart" options={OPTIONS} value={measure} onChange={setMeasure} />
       <TrendChart scans={shown} ends={[first, last]} measure={measure} />
-      <Text variant="note">A score inside the band is no clear change from the first.</Text>
+      <Text variant="note">Scores inside the band show no clear change.</Text>
       <PillButton
         label="Compare two scans"
         icon={Columns}
