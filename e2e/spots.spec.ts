@@ -6,7 +6,7 @@ const BARCELONETA = 'Platja de la Barceloneta';
 const CASTELLDEFELS = 'Platja de Castelldefels';
 
 const uvNow = async (phone) =>
-  Number(/Now UV (\S+)/.exec(await row(phone, BARCELONETA).getAttribute('aria-label'))[1]);
+  Number(/UV now (\S+)/.exec(await row(phone, BARCELONETA).getAttribute('aria-label'))[1]);
 
 test('acceptance 9: Spots opens the paywall, and after a purchase the map lists beaches with UV', async ({
   phone,
@@ -31,7 +31,7 @@ test('acceptance 9: Spots opens the paywall, and after a purchase the map lists 
 
 test('the map and the list select each other', async ({ phone }) => {
   await openSpots(phone);
-  await expect(pin(phone).first()).toHaveAccessibleName(/and \d+ more$/);
+  await expect(pin(phone).first()).toHaveAccessibleName(/\+\d+ more$/);
   await phone.tap(`Show ${BARCELONETA} on the map`);
   await expect(pin(phone, BARCELONETA)).toHaveAttribute('aria-pressed', 'true');
   await pin(phone, 'Platja del Somorrostro').click();
@@ -81,7 +81,7 @@ test('the UV follows the clock and a return to the app, and an old figure is not
   await expect(phone.text("Couldn't refresh the UV")).toBeVisible();
   expect(await uvNow(phone)).toBeGreaterThan(morning);
   await phone.wait(6);
-  await expect(row(phone, BARCELONETA)).toHaveAccessibleName(/Now UV unknown, peak UV unknown/);
+  await expect(row(phone, BARCELONETA)).toHaveAccessibleName(/UV now unknown, peak unknown/);
 
   await phone.set({ app: 'background', offline: false });
   await phone.wait(600);

@@ -1,4 +1,4 @@
-import type { Spot } from '@apricate/rules';
+import { type Spot, uvLabel } from '@apricate/rules';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useThemeColor } from 'heroui-native/hooks';
 import Maximize from 'lucide-react-native/icons/maximize';
@@ -57,7 +57,7 @@ export function SpotMap({ found: { place, spots }, focus, onPress, onShowAll, on
     return {
       ...spot,
       anchor: 'bottom',
-      label: `${spot.name}, ${uvInWords(spot.uvNow)}${more > 0 ? `, and ${more} more` : ''}`,
+      label: `${spot.name}, ${more > 0 ? `UV ${uvLabel(spot.uvNow)}, +${more} more` : uvInWords(spot.uvNow)}`,
       selected,
       onPress: () => onPress(spot),
       view: <SpotPin uv={spot.uvNow} more={more} selected={selected} />,

@@ -1,4 +1,4 @@
-import { type Spot, UV_BANDS, uvBand, uvLabel } from '@apricate/rules';
+import type { Spot } from '@apricate/rules';
 import { cn } from 'heroui-native/utils';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
@@ -12,6 +12,8 @@ import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
 import { distanceLabel, SPOT_KINDS } from './spot-labels';
 
+const figure = (uv: number | null): string => uvInWords(uv).replace('UV ', '');
+
 function Reading({ label, uv, chip }: { label: string; uv: number | null; chip?: boolean }): ReactNode {
   return (
     <View className="min-h-7 max-w-full flex-row flex-wrap content-center items-center gap-x-1.5">
@@ -20,7 +22,7 @@ function Reading({ label, uv, chip }: { label: string; uv: number | null; chip?:
         <BandChip uv={uv} withNumber />
       ) : (
         <Text variant="strong" className="shrink text-sm tabular-nums">
-          {uv === null ? 'Unknown' : `${uvLabel(uv)} ${UV_BANDS[uvBand(uv)].label}`}
+          {figure(uv)}
         </Text>
       )}
     </View>
@@ -41,7 +43,7 @@ export function SpotRow({ spot, selected, onOpen, onShow }: Props): ReactNode {
   return (
     <Card className={cn('mx-4 mb-2 border-2 p-0', selected ? 'border-accent' : 'border-transparent')}>
       <Tappable
-        aria-label={`${name}. ${kind.label}, ${distance}. Now ${uvInWords(uvNow)}, peak ${uvInWords(uvPeak)}${selected ? '. Selected' : ''}`}
+        aria-label={`${name}. ${kind.label} · ${distance}. UV now ${figure(uvNow)}, peak ${figure(uvPeak)}${selected ? '. Selected' : ''}`}
         onPress={onOpen}
         className="gap-2 px-3.5 py-3"
       >
