@@ -7,7 +7,7 @@ const PATIENCE = SECOND;
 const RETRY_AFTER = 2 * SECOND;
 
 /** Runs work on a store in the database. It resolves to undefined, and quickly, while the database is away. */
-export type Shared<Store> = <Result>(work: (store: Store) => Promise<Result>) => Promise<Result | undefined>;
+type Shared<Store> = <Result>(work: (store: Store) => Promise<Result>) => Promise<Result | undefined>;
 
 export interface Database {
   /** A store is opened anew after each failure, since that is when its library creates its table. */
