@@ -9,19 +9,18 @@ tour('six weeks of history', async ({ phone, see }) => {
     uv: BEACH,
     records: history({ days: 42 }),
     profile: { goalShade: 4 },
-    path: '/log',
+    path: '/vitamin-d',
   });
-  await see('log', phone.button(/^Sun session/));
-  await phone.tap(/^Shade:/);
-  await see('progress', phone.text('Your shade'));
-  await phone.tap('Back');
-  await phone.tab('Vitamin D');
   await phone.tap('Adjust');
   await phone.field('Amount (IU)').fill('400');
   await see('vitamin-d-adjust', phone.button('Add to today'));
   await phone.tap('Add to today');
   await see('vitamin-d', phone.text('+400'));
   await phone.tab('Log');
+  await see('log', phone.button(/^Sun session/));
+  await phone.tap(/^Shade:/);
+  await see('progress', phone.text('Your shade'));
+  await phone.tap('Back');
   await phone
     .button(/^Sun session/)
     .first()

@@ -33,7 +33,9 @@ function NoSessions(): ReactNode {
         title="No sessions yet"
         text="Sessions that you save appear here. Forgot the timer? Add the time afterwards."
         action={{ label: 'Add your first session', onPress: () => navigate('PastSession') }}
-      />
+      >
+        <PillButton label="Restore from a backup" variant="tertiary" onPress={() => navigate('Restore')} />
+      </StateCard>
     </View>
   );
 }
@@ -53,7 +55,7 @@ export function LogScreen(): ReactNode {
         ListHeaderComponent={Overview}
         ListEmptyComponent={NoSessions}
         onEndReached={showMore}
-        onEndReachedThreshold={3}
+        onEndReachedThreshold={2}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingHorizontal: 16, paddingTop: 16 }}
         showsVerticalScrollIndicator={false}

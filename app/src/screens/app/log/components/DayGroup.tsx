@@ -8,7 +8,7 @@ import {
   uvLabel,
 } from '@apricate/rules';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { IconBadge, TONES } from '@/components/Icon';
 import { RowGroup } from '@/components/Rows';
@@ -19,7 +19,7 @@ import { useDate, useHour12, useStores } from '@/stores/hooks';
 import type { LogDay } from '../hooks/useLogDays';
 import { SESSION_ICONS, timesLabel } from './session-look';
 
-function SessionRow({ session }: { session: Session }): ReactNode {
+const SessionRow = memo(function SessionRow({ session }: { session: Session }): ReactNode {
   const { navigate } = useNavigation();
   const { id, type, note, riskPct, vitDIu } = session;
   const uv = sessionPeakUv(session);
@@ -55,7 +55,7 @@ function SessionRow({ session }: { session: Session }): ReactNode {
       </View>
     </Tappable>
   );
-}
+});
 
 /** One day of the log. Its records are read only once it is about to be seen. */
 export function DayGroup({ date, keys }: LogDay): ReactNode {

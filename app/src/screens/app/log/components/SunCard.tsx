@@ -31,18 +31,13 @@ export function SunCard({ form: { control, choice, draft, span, cached } }: { fo
       {cached && draft.uvFrom === 'forecast' ? (
         <Text variant="note">Counted with the UV {where}.</Text>
       ) : (
-        <Field
-          control={control}
-          name="uv"
-          label="UV index at the time"
-          hint={[
-            !cached && 'No forecast is saved for then.',
-            typical && `A clear sky ${where} gives about ${typical}.`,
-          ]
-            .filter(Boolean)
-            .join(' ')}
-          inputMode="decimal"
-        />
+        <>
+          <Field control={control} name="uv" label="UV index at the time" inputMode="decimal" />
+          <Text variant="note">
+            {!cached && 'No forecast is saved for then. '}
+            {typical && `A clear sky ${where} gives about ${typical} at that time.`}
+          </Text>
+        </>
       )}
     </Card>
   );

@@ -1,5 +1,6 @@
 import { SECOND, type Session } from '@apricate/rules';
 import { Toast, useToast } from 'heroui-native/toast';
+import X from 'lucide-react-native/icons/x';
 import { PillButton } from '@/components/PillButton';
 import { useAttempt } from '@/lib/useAttempt';
 import { useStores } from '@/stores/hooks';
@@ -15,11 +16,18 @@ export function useDeleteSession(): (session: Session) => Promise<boolean> {
       toast.show({
         duration: UNDO_WITHIN,
         component: (props) => (
-          <Toast {...props} className="flex-row items-center gap-3 py-2">
+          <Toast {...props} className="flex-row items-center gap-1 border border-field-border py-2 pr-1">
             <Toast.Title className="flex-1">Session deleted</Toast.Title>
             <PillButton
               label="Undo"
               onPress={async () => (await attempt(() => log.save(session))) && props.hide(props.id)}
+            />
+            <PillButton
+              label="Dismiss"
+              icon={X}
+              iconOnly
+              variant="ghost"
+              onPress={() => props.hide(props.id)}
             />
           </Toast>
         ),

@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { useStores } from '@/stores/hooks';
 import { dateOfKey } from '@/stores/log.store';
 
-const FIRST_DAYS = 40;
+const FIRST_DAYS = 14;
 
 export interface LogDay {
   date: string;
