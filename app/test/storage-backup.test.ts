@@ -141,6 +141,7 @@ describe('reading a file', () => {
     ['cut off', TEXT.slice(0, -1)],
     ['cut off', TEXT.slice(0, 30)],
     ['newer version', changed({ format: 2, sessions: 'another shape' })],
+    ['damaged at “format”', changed({ format: '1' })],
     ['damaged at “sessions”', changed({ sessions: undefined })],
     ['damaged at “skinType” in the profile', changed({ profile: { ...PROFILE, skinType: 7 } })],
     [

@@ -7,8 +7,8 @@ import { sessionSchema } from '../session';
 import { instantSchema } from '../time';
 import { manualVitDSchema } from '../vitamin-d';
 
-/** What every version of the file starts with. */
-export const backupHeadSchema = z.object({ app: z.literal('apricate'), format: z.int().positive() });
+/** Enough to tell our file, of any version and however damaged, from another. */
+export const backupHeadSchema = z.object({ app: z.literal('apricate'), format: z.unknown().optional() });
 
 /** All that a person would miss on a new phone. Photos, the entitlement and the install id stay out. */
 const personalDataSchema = z.object({
@@ -23,6 +23,7 @@ const personalDataSchema = z.object({
 });
 
 export const backupSchema = backupHeadSchema.extend({
+  format: z.int().positive(),
   exportedAt: instantSchema,
   ...personalDataSchema.shape,
 });

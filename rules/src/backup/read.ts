@@ -44,7 +44,7 @@ export async function readBackup(file: TextFile, newestFormat: number): Promise<
   const json = parse((await file.text()).trim());
   const head = backupHeadSchema.safeParse(json).data;
   if (!head) throw new Error(NOT_A_BACKUP);
-  if (head.format > newestFormat) {
+  if (Number(head.format) > newestFormat) {
     throw new Error('That backup is from a newer version of Apricate. Update the app, then try again.');
   }
   const { data, error } = backupSchema.safeParse(json);
