@@ -1,4 +1,5 @@
 // @ts-check
+/// <reference types="node" />
 const path = require('node:path');
 const { version } = require('../package.json');
 const widgets = require('../src/widgets/widget.config.json');
@@ -13,7 +14,7 @@ const WIDGET_NOTE = 'The UV where you are, and when it peaks.';
 exports.createExpoConfig = ({ projectRoot, name, id }) => {
   /** @type {(file: string) => string} */
   const inApp = (file) => `./${path.relative(projectRoot, path.join(__dirname, '..', file))}`;
-  /** @type {(name: string) => string} */
+  /** @type {(file: string) => string} */
   const icon = (file) => inApp(`src/assets/icons/${file}.png`);
   const androidWidget = {
     minHeight: '110dp',
