@@ -3,14 +3,14 @@ import { API_URL } from './addresses';
 
 export { expect };
 
-export const MINUTE = 60_000;
-export const BARCELONA = { lat: 41.39, lon: 2.17 };
+const MINUTE = 60_000;
+const BARCELONA = { lat: 41.39, lon: 2.17 };
 export const BEACH = [0, 0, 0, 0, 0, 0, 0, 0.3, 1, 3, 5, 7, 9, 10, 9, 7, 5, 3, 1, 0.3, 0, 0, 0, 0];
 
 /** A time on the tests' usual day, Tuesday 15 June 2027, in Barcelona. */
 export const at = (time, date = '2027-06-15') => Date.parse(`${date}T${time}+02:00`);
 
-export const PROFILE = {
+const PROFILE = {
   skinType: 2,
   goalShade: 3,
   defaultSpf: 0,
@@ -26,7 +26,7 @@ const STORAGE_PREFIX = 'apricate\\';
 const NOT_OURS = /BackHandler|accessibilityElementsHidden|importantForAccessibility|Failed to load resource/;
 
 /** The simulated phone of the dev entry, driven as a person would. */
-export class Phone {
+class Phone {
   page;
 
   constructor(page) {
