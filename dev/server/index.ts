@@ -5,6 +5,7 @@ import { serveUntilStopped } from '@apricate/server/src/listen';
 import { createServer } from '@apricate/server/src/server';
 import { createServices } from '@apricate/server/src/services';
 import { createOpenMeteoSource } from '@apricate/server/src/services/open-meteo.service';
+import type { HttpBindings } from '@hono/node-server';
 import { Hono } from 'hono';
 import { cors } from 'hono/cors';
 import { devNow, followAppClock } from './clock';
@@ -27,12 +28,11 @@ const server = createServer(services);
 // Production gets this from the build. Here the first start makes it, and only a search waits for it.
 const placeIndex = ensurePlaceIndex();
 
-const app = new Hono();
+const app = new Hono<{ Bindings: HttpBindings }>();
 // The browser build of the app is served from another port.
 app.use(cors({ exposeHeaders: ['Retry-After'], maxAge: 600 }), followAppClock);
 app.use('/places', (_c, next) => placeIndex.then(next));
 app.route('/map', createMapProvider());
-// Routes that exist only in development go above this line.
 app.all('*', (c) => server.fetch(c.req.raw, c.env));
 
 console.log(

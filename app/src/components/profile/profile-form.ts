@@ -3,7 +3,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
-export const profileFormSchema = profileSchema.pick({ goalShade: true, defaultSpf: true }).extend({
+const profileFormSchema = profileSchema.pick({ goalShade: true, defaultSpf: true }).extend({
   skinType: z.literal(SKIN_TYPES, 'Choose the description that fits you best.'),
   vitDGoalIu: typedNumber({ ...VIT_D_GOAL_IU, unit: 'IU' }),
 });

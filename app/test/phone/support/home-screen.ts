@@ -28,11 +28,11 @@ NativeModules.AndroidWidget = {
 };
 
 /** Every node of a drawn widget, on either platform. */
-export function nodesOf(node) {
-  return node ? [node, ...[node.children ?? node.props.children].flat().flatMap(nodesOf)] : [];
+function flattenNodes(node) {
+  return node ? [node, ...[node.children ?? node.props.children].flat().flatMap(flattenNodes)] : [];
 }
 
-export const textsOf = (node) => nodesOf(node).flatMap(({ props }) => props.text ?? []);
+export const textsOf = (node) => flattenNodes(node).flatMap(({ props }) => props.text ?? []);
 
 /** What a screen reader says of the small widget now. */
 export function widgetSays() {
