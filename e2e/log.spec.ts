@@ -37,7 +37,7 @@ test('acceptance 11: a deleted session leaves the log and takes its vitamin D al
   await addPast(phone, '930', '20');
   await row.click();
   await phone.tap('Delete session', 'Undo');
-  await expect(phone.button(/^Vitamin D: 1,200 IU/)).toBeVisible();
+  await expect(phone.button(/^Vitamin D 1,200 IU/)).toBeVisible();
   await row.click();
   await phone.tap('Delete session');
   await expect(phone.text('No sessions yet')).toBeVisible();

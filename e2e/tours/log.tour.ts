@@ -18,7 +18,7 @@ tour('six weeks of history', async ({ phone, see }) => {
   await see('vitamin-d', phone.text('+400'));
   await phone.tab('Log');
   await see('log', phone.button(/^Sun session/));
-  await phone.tap(/^Shade:/);
+  await phone.tap(/^Shade /);
   await see('progress', phone.text('Your shade'));
   await phone.tap('Back');
   await phone

@@ -14,7 +14,8 @@ export type Routes = {
   SessionSetup: { minutes?: number; type?: 'sunbed' } | undefined;
   Timer: undefined;
   LoggedSession: { id: string };
-  PastSession: undefined;
+  /** `date` is the form's initial day, as YYYY-MM-DD. */
+  PastSession: { date?: string } | undefined;
   Progress: undefined;
   Restore: undefined;
   Premium: undefined;

@@ -1,3 +1,4 @@
+import { dateSchema } from '@apricate/rules';
 import type { LinkingOptions } from '@react-navigation/native';
 import type { Routes } from '@/lib/routes';
 
@@ -16,7 +17,7 @@ export const links: LinkingOptions<Routes> = {
       },
       Timer: 'timer',
       LoggedSession: 'log/:id',
-      PastSession: 'past-session',
+      PastSession: { path: 'past-session', parse: { date: (text) => dateSchema.safeParse(text).data } },
       Progress: 'progress',
       Premium: 'premium',
       Plan: 'plan',

@@ -10,6 +10,7 @@ import { SessionFigures } from '@/components/SessionFigures';
 import { ShadePicker } from '@/components/ShadePicker';
 import { Text } from '@/components/Text';
 import { DetailLayout } from '@/layouts/Detail.layout';
+import type { ScreenProps } from '@/lib/routes';
 import { useAttempt } from '@/lib/useAttempt';
 import { useDate, useHour12, useProfile, useStores } from '@/stores/hooks';
 import { timesLabel } from './components/session-look';
@@ -24,9 +25,11 @@ const TYPES = [
 ] as const;
 const FIELD_NAMES = { start: 'start time', minutes: 'minutes', uv: 'UV', note: 'note' };
 
-export function PastSessionScreen(): ReactNode {
+export function PastSessionScreen({ route }: ScreenProps<'PastSession'>): ReactNode {
   const [{ log }, { skinType }, today, hour12] = [useStores(), useProfile(), useDate(), useHour12()];
-  const [form, attempt, { toast }] = [usePastForm(), useAttempt(), useToast()];
+  const form = usePastForm(route.params?.date);
+  const attempt = useAttempt();
+  const { toast } = useToast();
   const { control, choice, draft, formState, handleSubmit, preview } = form;
   const [saved, setSaved] = useState(false);
   // The field at fault may be scrolled out of view, so the footer names it too.

@@ -26,7 +26,7 @@ interface Props {
 function Summary({ title, figure, note, children }: Props): ReactNode {
   const { navigate } = useNavigation();
   return (
-    <Tappable aria-label={`${title}: ${figure}. ${note}. Show progress`} onPress={() => navigate('Progress')}>
+    <Tappable accessibilityHint="Shows your progress" onPress={() => navigate('Progress')}>
       <Card className="flex-row items-center gap-3">
         <View className="flex-1 gap-0.5">
           <View className="flex-row items-center gap-0.5">

@@ -73,8 +73,8 @@ function explain(found: PastFault, hour12: boolean): { path: string[]; message: 
   return { path: ['start'], message: `That overlaps your ${name}, ${timesLabel(found.other, hour12)}.` };
 }
 
-/** The form for a past session. A sound draft resolves to the session itself. */
-export function usePastForm(): PastForm {
+/** The form for a past session, starting on `initialDate` if given. A valid draft resolves to a `Session`. */
+export function usePastForm(initialDate?: string): PastForm {
   const { log, ports } = useStores();
   const [{ skinType, defaultSpf }, now, hour12] = [useProfile(), useNow(), useHour12()];
   const [place, live] = [usePlace(), useLiveSession()];
@@ -109,13 +109,13 @@ export function usePastForm(): PastForm {
     return z.NEVER;
   });
 
-  const usualStart = now - (now % (TIME_STEP_MIN * MINUTE)) - USUAL_MIN * MINUTE;
+  const defaultStartAt = now - (now % (TIME_STEP_MIN * MINUTE)) - USUAL_MIN * MINUTE;
   const form = useForm<Draft, unknown, Session>({
     resolver: zodResolver(schema),
     defaultValues: {
       ...{ type: 'sun', spf: defaultSpf, uvFrom: 'forecast', uv: '', minutes: '', shade: null, note: '' },
-      date: phoneDate(usualStart),
-      start: clockLabel(usualStart, hour12),
+      date: initialDate ?? phoneDate(defaultStartAt),
+      start: clockLabel(defaultStartAt, hour12),
     },
   });
   const draft = useWatch({ control: form.control, compute: (values: Draft) => values });

@@ -32,7 +32,7 @@ export function DaySheet({ plan, day, today, ...sheet }: Props): ReactNode {
 
   function addToLog(): void {
     sheet.onClose();
-    navigate('PastSession');
+    navigate('PastSession', { date });
   }
 
   return (
