@@ -12,7 +12,7 @@ import { spfLabel } from '@/lib/format';
 import { BLOCK_TEXTS, useOffer } from '@/lib/offer';
 import { useForecast, useHour12, useLiveSession, usePlace, useProfile } from '@/stores/hooks';
 
-const INSTEAD = 'Food or a supplement can make up the rest.';
+const NO_EXTRA_SUN_TEXT = 'There is no need to stay out longer for your goal.';
 
 const NOTICES: Record<'reached' | GoalObstacle, ComponentProps<typeof Notice>> = {
   reached: {
@@ -29,12 +29,12 @@ const NOTICES: Record<'reached' | GoalObstacle, ComponentProps<typeof Notice>> =
   'too-weak': {
     icon: CloudSun,
     title: 'The sun is too weak for much vitamin D today',
-    text: `UV stays under 3 all day. ${INSTEAD}`,
+    text: `UV stays under 3 all day. ${NO_EXTRA_SUN_TEXT}`,
   },
   past: {
     icon: CloudSun,
     title: 'The sun is now too weak for much vitamin D',
-    text: `UV stays under 3 for the rest of today. ${INSTEAD}`,
+    text: `UV stays under 3 for the rest of today. ${NO_EXTRA_SUN_TEXT}`,
   },
   'too-strong': {
     icon: TriangleAlert,
@@ -42,8 +42,12 @@ const NOTICES: Record<'reached' | GoalObstacle, ComponentProps<typeof Notice>> =
     title: 'UV is too strong right now',
     text: 'Keep to the shade, and look again when it is under 8.',
   },
-  'used-up': { icon: Hourglass, title: BLOCK_TEXTS['used-up'].title, text: INSTEAD },
-  'beyond-safe': { icon: Hourglass, title: 'Your goal takes more sun than is safe today', text: INSTEAD },
+  'used-up': { icon: Hourglass, title: BLOCK_TEXTS['used-up'].title, text: NO_EXTRA_SUN_TEXT },
+  'beyond-safe': {
+    icon: Hourglass,
+    title: 'Your goal takes more sun than is safe today',
+    text: NO_EXTRA_SUN_TEXT,
+  },
 };
 
 /** What today's sun can still do for the goal. */

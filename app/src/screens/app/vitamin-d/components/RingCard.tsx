@@ -55,7 +55,7 @@ export function RingCard({ day }: { day: VitDDay }): ReactNode {
       <NumberSheet
         {...goalSheet}
         title="Daily goal"
-        note="Most guidelines give adults 400 to 800 IU a day, and no more than 4,000 from supplements without a doctor's advice."
+        note="Your goal never adds to your safe minutes. A doctor can tell you what is right for you."
         label="Goal (IU)"
         field={{ ...VIT_D_GOAL_IU, unit: 'IU' }}
         value={vitDGoalIu}
