@@ -18,6 +18,11 @@ const CREDITS = [
     note: 'Drawn with MapLibre. Its data is credited on the map.',
     url: 'https://maplibre.org/',
   },
+  {
+    title: 'Skin scan',
+    note: 'Face models by Google MediaPipe and HSE FaceRec, run with the Human library',
+    url: 'https://github.com/vladmandic/human',
+  },
   { title: 'Typeface', note: 'Figtree, SIL Open Font License 1.1' },
 ];
 
