@@ -1,4 +1,5 @@
 declare module '*.ttf' {
-  const asset: number;
-  export default asset;
+  /** Only the web entry imports fonts, where an asset is its URL. */
+  const url: string;
+  export default url;
 }

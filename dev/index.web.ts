@@ -1,7 +1,6 @@
 import '@apricate/app/global.css';
 import './browser/desk.css';
 import { registerRootComponent } from 'expo';
-import { FontDisplay, loadAsync } from 'expo-font';
 import bold from '@/assets/fonts/Figtree-Bold.ttf';
 import medium from '@/assets/fonts/Figtree-Medium.ttf';
 import regular from '@/assets/fonts/Figtree-Regular.ttf';
@@ -18,7 +17,7 @@ for (const [weight, uri] of Object.entries({
   SemiBold: semibold,
   Bold: bold,
 })) {
-  void loadAsync(`Figtree-${weight}`, { uri, display: FontDisplay.SWAP });
+  document.fonts.add(new FontFace(`Figtree-${weight}`, `url("${uri}")`, { display: 'swap' }));
 }
 
 /** What the browser tests reach as `window.dev`. */

@@ -81,3 +81,24 @@ test('the dev panel stands beside the app and steers it', async ({ phone, page }
   ]);
   expect(panel.x).toBeGreaterThanOrEqual(app.x + app.width);
 });
+
+test('with a cached forecast, the UV stays on screen from the first frame until Today has loaded', async ({
+  phone,
+  page,
+}) => {
+  await phone.open({ uv: 6 });
+  await expect(phone.button('Start session')).toBeVisible();
+  await phone.set({ offline: true });
+  await page.addInitScript(() => {
+    window.uvPresenceLog = [];
+    new MutationObserver(() => {
+      const isPresent = document.querySelector('[aria-label="UV index 6.0, High"]') !== null;
+      if (isPresent !== window.uvPresenceLog.at(-1)) window.uvPresenceLog.push(isPresent);
+    }).observe(document, { subtree: true, childList: true });
+  });
+
+  await page.reload();
+
+  await expect(phone.button('The week ahead')).toBeVisible();
+  expect(await page.evaluate(() => window.uvPresenceLog)).toEqual([false, true]);
+});

@@ -2,7 +2,7 @@ import '../global.css';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import { type HeroUINativeConfig, HeroUINativeProvider } from 'heroui-native/provider';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -11,6 +11,7 @@ import { useStore } from 'zustand';
 import { MAX_TEXT_SCALE } from '@/components/Text';
 import type { Runtime } from '@/effects/runtime';
 import { Navigation } from '@/navigation/Navigation';
+import { LaunchScreen } from '@/screens/launch/Launch.screen';
 import { CrashScreen } from '@/screens/recovery/Crash.screen';
 import { NewerDataScreen } from '@/screens/recovery/NewerData.screen';
 import type { Stores } from '@/stores';
@@ -20,6 +21,12 @@ const UI: HeroUINativeConfig = {
   textProps: { maxFontSizeMultiplier: MAX_TEXT_SCALE },
   textInputProps: { maxFontSizeMultiplier: MAX_TEXT_SCALE },
   devInfo: { stylingPrinciples: false },
+};
+
+/** Without initial metrics, `SafeAreaProvider` renders a blank frame while it measures the window. */
+const ZERO_METRICS = {
+  frame: { x: 0, y: 0, width: 0, height: 0 },
+  insets: { top: 0, right: 0, bottom: 0, left: 0 },
 };
 
 function Screens({ stores }: { stores: Stores }): ReactNode {
@@ -38,11 +45,11 @@ function Screens({ stores }: { stores: Stores }): ReactNode {
   );
 }
 
-export function App({ runtime }: { runtime: Runtime }): ReactNode {
+function UiRoot({ runtime }: { runtime: Runtime }): ReactNode {
   const { stores, generation } = useStore(runtime);
   return (
     <GestureHandlerRootView style={{ flex: 1 }}>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics ?? ZERO_METRICS}>
         <KeyboardProvider>
           <HeroUINativeProvider config={UI}>
             <StatusBar style="auto" />
@@ -51,5 +58,24 @@ export function App({ runtime }: { runtime: Runtime }): ReactNode {
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
+  );
+}
+
+export function App({ runtime }: { runtime: Runtime }): ReactNode {
+  const { stores } = useStore(runtime);
+  // Modules load on first use, so `LaunchScreen` is drawn before the libraries of `UiRoot` are evaluated.
+  const [isLaunching, setIsLaunching] = useState(true);
+  useEffect(() => {
+    const timeout = setTimeout(() => setIsLaunching(false));
+    return () => clearTimeout(timeout);
+  }, []);
+
+  if (!isLaunching || !stores) return <UiRoot runtime={runtime} />;
+  return (
+    <StoresContext value={stores}>
+      <ErrorBoundary fallback={null}>
+        <LaunchScreen />
+      </ErrorBoundary>
+    </StoresContext>
   );
 }

@@ -104,6 +104,8 @@ export interface Device {
   randomId(): string;
   isActive(): boolean;
   onActiveChange(listener: (active: boolean) => void): Unsubscribe;
+  /** Resolves when the JavaScript thread has no render or input work queued. */
+  waitForIdle(): Promise<void>;
   openSettings(): void;
 }
 

@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
+import { lazy, type ReactNode, Suspense } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 import { App } from '@/App';
-import { Panel } from '../panel/Panel';
 import { phone } from './phone';
 import { world } from './world';
+
+const Panel = lazy(async () => ({ default: (await import('../panel/Panel')).Panel }));
 
 /** Matches the media query in desk.css. */
 const WIDE = 800;
@@ -24,7 +25,7 @@ export function Desk(): ReactNode {
           </button>
         )}
       </main>
-      {wide && <Panel />}
+      <Suspense>{wide && <Panel />}</Suspense>
     </div>
   );
 }

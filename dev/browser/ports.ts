@@ -1,4 +1,4 @@
-import type { Locator, Ports, Storage } from '@/ports';
+import type { Device, Locator, Ports, Storage } from '@/ports';
 import { createApi, type Send } from '@/services/api.service';
 import { device, systemClock } from '@/services/device.service';
 import { createStorage } from '@/services/storage.service';
@@ -37,6 +37,12 @@ function fillable(storage: Storage): Storage {
   };
 }
 
+/** Replaces expo-localization, whose web implementation does not report the hour cycle. */
+function getLocalePreferences(): ReturnType<Device['habits']> {
+  const isUsLocale = navigator.language.endsWith('-US');
+  return { hour12: isUsLocale, unitsTemp: isUsLocale ? 'F' : 'C' };
+}
+
 /** The real API client, storage and device, with stand-ins for what a browser lacks or the panel steers. */
 export const ports: Ports = {
   clock: { now, uptime: () => (world.getState().frozenAt ? 0 : systemClock.uptime()) },
@@ -53,11 +59,9 @@ export const ports: Ports = {
   widget,
   device: {
     ...device,
-    // In a browser, expo-localization does not know the hour cycle.
-    habits: () => ({
-      ...device.habits(),
-      hour12: !!Intl.DateTimeFormat([], { hour: 'numeric' }).resolvedOptions().hour12,
-    }),
+    habits: getLocalePreferences,
+    // Safari has no requestIdleCallback.
+    waitForIdle: 'requestIdleCallback' in window ? device.waitForIdle : () => Promise.resolve(),
     isActive: () => world.getState().app === 'open',
     onActiveChange: (listener) =>
       world.subscribe(({ app }, before) => app !== before.app && listener(app === 'open')),

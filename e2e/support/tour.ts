@@ -13,18 +13,24 @@ const VARIANTS = [
   { name: '320-large-text', width: 320, height: 640, colorScheme: 'light', textScale: 2 },
 ];
 
-/** How much of the screen is below the fold. */
-function hiddenHeight() {
-  const scrollers = [...document.querySelectorAll('div')].filter((each) =>
-    /auto|scroll/.test(getComputedStyle(each).overflowY),
-  );
+/** Returns the scrollable overflow in pixels: of the open dialog if there is one, otherwise of the screen. */
+function getOverflowHeight() {
+  const dialog = document.querySelector('[role=dialog]');
+  const scrollers = [...document.querySelectorAll('div')]
+    .filter((element) => /auto|scroll/.test(getComputedStyle(element).overflowY))
+    .filter((element) => !dialog || element.contains(dialog));
   return Math.max(0, ...scrollers.map((each) => each.scrollHeight - each.clientHeight));
+}
+
+function scrollAllToTop() {
+  for (const element of document.querySelectorAll('div')) element.scrollTop = 0;
 }
 
 async function show(phone, { width, height, colorScheme, textScale }) {
   await phone.page.emulateMedia({ colorScheme });
   await phone.set({ textScale });
   await phone.page.setViewportSize({ width, height });
+  await phone.page.evaluate(scrollAllToTop);
   await phone.page.waitForTimeout(300);
 }
 
@@ -35,7 +41,7 @@ async function photograph(phone, name) {
   let left = GAP;
   for (const variant of VARIANTS) {
     await show(phone, variant);
-    const height = Math.min(1900, variant.height + (await phone.page.evaluate(hiddenHeight)));
+    const height = Math.min(1900, variant.height + (await phone.page.evaluate(getOverflowHeight)));
     if (height > variant.height) await show(phone, { ...variant, height });
     const input = await phone.page.screenshot({ path: `${FOLDER}/${variant.name}/${name}.png` });
     pictures.push({ input, left, top: GAP, height });

@@ -81,12 +81,7 @@ export function Sky(props: Props): ReactNode {
             <Path d={CLOUD} transform={`translate(160 ${sun.cy - 14}) scale(0.7)`} fill="#c9d6e6" />
           )}
           {props.cloudPct >= 25 && (
-            <Path
-              d={CLOUD}
-              transform={`translate(126 ${sun.cy + 12}) scale(0.9)`}
-              fill="#ffffff"
-              opacity={0.96}
-            />
+            <Path d={CLOUD} transform={`translate(126 ${sun.cy + 12}) scale(0.9)`} fill="#ffffff" />
           )}
         </Svg>
       </View>

@@ -42,6 +42,6 @@ export function rereadEffect(stores: Stores): Effect {
   const { forecasts, session } = stores;
   return serialEffect(async () => {
     const outlook = forecasts.outlook(sessionPlace(stores));
-    if (outlook) session.change((live, now) => rereadSession(live, outlook.curve, now));
+    if (outlook) session.applyTransition((live, now) => rereadSession(live, outlook.curve, now));
   }, [changeOf(forecasts)]);
 }

@@ -4,9 +4,9 @@ import { createStores, type Stores } from '@/stores';
 import { isNewerFormat } from '@/stores/records';
 import type { Readable } from '@/stores/stored';
 import { alertsEffect } from './alerts.effect';
+import { watchAppState } from './app-state';
 import type { Effect } from './effect';
 import { forecastEffect, refreshForecasts, rereadEffect } from './forecast.effect';
-import { followForeground } from './foreground';
 import { premiumEffect } from './premium.effect';
 import { sessionEffect } from './session.effect';
 import { widgetEffect } from './widget.effect';
@@ -38,17 +38,17 @@ export interface Runtime extends Readable<RuntimeState> {
 export function createRuntime(ports: Ports): Runtime {
   const { setState, ...store } = createStore<RuntimeState>(() => ({ stores: null, generation: 0 }));
   let effects: Effect[] = [];
-  let leaveForeground: (() => void) | undefined;
+  let unwatchAppState: (() => void) | undefined;
 
   function start(): void {
     const stores = createStores(ports, { deleteAll, reopen: () => stop().then(start) });
     effects = EFFECTS.map((create) => create(stores));
-    leaveForeground = followForeground(stores, () => effects.forEach((effect) => void effect.run()));
+    unwatchAppState = watchAppState(stores, () => effects.forEach((effect) => void effect.run()));
     setState(({ generation }) => ({ stores, generation: generation + 1 }));
   }
 
   async function stop(): Promise<void> {
-    leaveForeground?.();
+    unwatchAppState?.();
     store.getState().stores?.records.close();
     await Promise.all(effects.map((effect) => effect.stop()));
   }

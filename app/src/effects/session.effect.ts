@@ -7,7 +7,7 @@ export function sessionEffect({ log, profile, session }: Stores): Effect {
   return serialEffect(async () => {
     const skinType = profile.getState()?.skinType;
     if (!skinType || !session.getState()) return;
-    session.change((live, now) => {
+    session.applyTransition((live, now) => {
       const others = dayTotals(live.date, log.between(shiftDate(live.date, -1), live.date));
       return reviseSession(live, { skinType, priorDoseJm2: others.doseJm2 }, now);
     });

@@ -6,6 +6,7 @@ import { useThemeColor } from 'heroui-native/hooks';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import type { Routes } from '@/lib/routes';
+import { LaunchScreen } from '@/screens/launch/Launch.screen';
 import { useStores } from '@/stores/hooks';
 import { links } from './links';
 import { RootStack } from './RootStack';
@@ -32,6 +33,7 @@ export function Navigation(): ReactNode {
       ref={navigation}
       onReady={() => setReady(true)}
       linking={{ ...links, enabled: onboarded }}
+      fallback={<LaunchScreen />}
       documentTitle={{ enabled: false }}
       theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}
     >

@@ -3,6 +3,8 @@ import { getCalendars, getLocales } from 'expo-localization';
 import { AppState, Linking } from 'react-native';
 import type { Clock, Device } from '@/ports';
 
+const IDLE_TIMEOUT_MS = 3000;
+
 export const systemClock: Clock = {
   now: () => Date.now(),
   uptime: () => performance.now(),
@@ -22,5 +24,7 @@ export const device: Device = {
     });
     return () => subscription.remove();
   },
+  waitForIdle: () =>
+    new Promise((resolve) => requestIdleCallback(() => resolve(), { timeout: IDLE_TIMEOUT_MS })),
   openSettings: () => void Linking.openSettings(),
 };

@@ -25,7 +25,7 @@ import type { Records } from './records';
 import { type Readable, stored } from './stored';
 import type { SunscreenStore } from './sunscreen.store';
 
-type Step = (session: LiveSession, now: number) => LiveSession;
+type Transition = (session: LiveSession, now: number) => LiveSession;
 
 export interface SessionStore extends Readable<LiveSession | null> {
   /** Starts a session, or says why none can start. An ended one is saved first, which may throw a SaveError. */
@@ -35,8 +35,8 @@ export interface SessionStore extends Readable<LiveSession | null> {
   end(): void;
   reapply(): void;
   amend(edit: Partial<Pick<LiveSession, 'reviewed' | 'extraMin' | 'sunCameOut' | 'note' | 'shade'>>): void;
-  /** Applies a rule to the session as it stands now. */
-  change(step: Step): void;
+  /** Replaces the live session, if there is one, with the result of `transition` at the current time. */
+  applyTransition(transition: Transition): void;
   /** Moves the ended session into the log. Throws a SaveError and keeps it. */
   save(): void;
   discard(): void;
@@ -66,10 +66,14 @@ export function createSessionStore(needs: Needs): SessionStore {
     if (session) live.keep(settle(by < 0 ? shiftSession(session, by) : session, now));
   }
 
-  function change(step: Step): void {
-    const now = clock.read();
+  function applyTransition(transition: Transition): void {
+    clock.tick();
     const session = live.getState();
-    if (session) live.keep(step(session, now));
+    const nextSession = session && transition(session, clock.getState().second);
+    if (nextSession === session) return;
+    live.keep(nextSession);
+    // Re-renders every screen that shows the time, so it runs only after a change.
+    clock.read();
   }
 
   function totals(date: string, now: number): DayTotals {
@@ -93,7 +97,7 @@ export function createSessionStore(needs: Needs): SessionStore {
 
   return {
     ...live,
-    change,
+    applyTransition,
     totals,
     save,
     start(wish) {
@@ -109,14 +113,18 @@ export function createSessionStore(needs: Needs): SessionStore {
       live.keep(beginSession({ ...start, id: needs.randomId() }));
       return null;
     },
-    pause: () => change(pauseSession),
-    resume: () => change(resumeSession),
-    end: () => change(endSession),
+    pause: () => applyTransition(pauseSession),
+    resume() {
+      // If `resumeSession` refuses, the screen needs the current time to show the reason.
+      clock.read();
+      applyTransition(resumeSession);
+    },
+    end: () => applyTransition(endSession),
     reapply() {
       sunscreen.apply();
-      change((session, now) => ({ ...session, reappliedAt: [...session.reappliedAt, now] }));
+      applyTransition((session, now) => ({ ...session, reappliedAt: [...session.reappliedAt, now] }));
     },
-    amend: (edit) => change((session) => ({ ...session, ...edit })),
+    amend: (edit) => applyTransition((session) => ({ ...session, ...edit })),
     discard: () => live.keep(null),
   };
 }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { dayAt } from '@apricate/rules';
 import BedSingle from 'lucide-react-native/icons/bed-single';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { ForecastCredit } from '@/components/ForecastCredit';
 import { ForecastPending } from '@/components/ForecastPending';
 import { Row, RowGroup } from '@/components/Rows';
@@ -24,39 +24,46 @@ import { StaleNotices } from './components/StaleNotices';
 export function TodayScreen(): ReactNode {
   const { forecasts, places } = useStores();
   const { navigate } = useNavigation();
-  const [place, now] = [usePlace(), useNow()];
+  const place = usePlace();
+  const now = useNow();
   const { outlook } = useForecast(place);
   const day = outlook && dayAt(outlook, now);
-  const refresh = (): Promise<unknown> =>
+  // False on the first render only, so that the first frame with the UV does not wait for the cards below it.
+  const showsLowerCards = useDeferredValue(true, false);
+  const refreshPlaceAndForecast = (): Promise<unknown> =>
     Promise.all([places.locate(), place && forecasts.refresh(place, 0)]);
 
   return (
-    <TabLayout title="Apricate" aside={<PlaceButton />} onRefresh={refresh}>
+    <TabLayout title="Apricate" aside={<PlaceButton />} onRefresh={refreshPlaceAndForecast}>
       <LiveSessionCard />
       <UnsavedNotice />
       {!place && <NoPlace />}
       {place && !day && <ForecastPending place={place} />}
-      {place && day && (
+      {place && day && <SkyCard place={place} outlook={outlook} day={day} />}
+      {showsLowerCards && (
         <>
-          <SkyCard place={place} outlook={outlook} day={day} />
-          <OutsideActions outlook={outlook} />
-          <StaleNotices place={place} outlook={outlook} />
-          <PlanCard place={place} outlook={outlook} />
-          <ConditionsCard outlook={outlook} day={day} />
-          <HoursCard outlook={outlook} day={day} />
+          {place && day && (
+            <>
+              <OutsideActions outlook={outlook} />
+              <StaleNotices place={place} outlook={outlook} />
+              <PlanCard place={place} outlook={outlook} />
+              <ConditionsCard outlook={outlook} day={day} />
+              <HoursCard outlook={outlook} day={day} />
+            </>
+          )}
+          <Shortcuts />
+          {day && <ProtectionCard outlook={outlook} day={day} />}
+          <RowGroup>
+            {day && <Row icon={CalendarDays} title="The week ahead" onPress={() => navigate('Week')} />}
+            <Row
+              icon={BedSingle}
+              title="Time a sunbed session"
+              onPress={() => navigate('SessionSetup', { type: 'sunbed' })}
+            />
+          </RowGroup>
+          {day && <ForecastCredit outlook={outlook} />}
         </>
       )}
-      <Shortcuts />
-      {day && <ProtectionCard outlook={outlook} day={day} />}
-      <RowGroup>
-        {day && <Row icon={CalendarDays} title="The week ahead" onPress={() => navigate('Week')} />}
-        <Row
-          icon={BedSingle}
-          title="Time a sunbed session"
-          onPress={() => navigate('SessionSetup', { type: 'sunbed' })}
-        />
-      </RowGroup>
-      {day && <ForecastCredit outlook={outlook} />}
     </TabLayout>
   );
 }

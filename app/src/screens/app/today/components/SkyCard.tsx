@@ -1,24 +1,12 @@
-import {
-  bestWindow,
-  conditionsAt,
-  noWindowReason,
-  type Place,
-  placeClock,
-  placeSpan,
-  sunHeight,
-  UV_BANDS,
-  uvBand,
-  uvLabel,
-} from '@apricate/rules';
+import { bestWindow, noWindowReason, type Place, placeClock, placeSpan } from '@apricate/rules';
 import { useNavigation } from '@react-navigation/native';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { BandChip } from '@/components/BandChip';
 import { zoneLabel } from '@/components/ForecastCredit';
 import { PillButton } from '@/components/PillButton';
-import { Sky } from '@/components/Sky';
 import { Text } from '@/components/Text';
+import { UvCard } from '@/components/UvCard';
 import { spfLabel } from '@/lib/format';
 import { BLOCK_TEXTS, NO_WINDOW_TEXTS, useOffer } from '@/lib/offer';
 import { useHour12, useLiveSession, useNow, useProfile } from '@/stores/hooks';
@@ -61,54 +49,38 @@ function BestTime({ outlook, day }: TodayProps): ReactNode {
 /** Answers at a glance: can I go out now, for how long, and when is best? */
 export function SkyCard({ place, outlook, day, viewOnly }: TodayProps & { place: Place }): ReactNode {
   const { navigate } = useNavigation();
-  const [now, { defaultSpf }] = [useNow(), useProfile()];
+  const { defaultSpf } = useProfile();
   const { block, minutes } = useOffer(defaultSpf);
-  const offering = useLiveSession()?.end !== null && !viewOnly;
-  const { uv, uvClear, cloudPct } = conditionsAt(outlook, now);
-  const spoken = uv === null ? 'unknown' : `${uvLabel(uv)}, ${UV_BANDS[uvBand(uv)].label}`;
-  // Where the forecast has UV, the sun is up, whatever the geometry says.
-  const height = Math.max(sunHeight(place, now), uvClear ? Math.min(1, uvClear / 12) : -1);
+  const showsSessionStart = useLiveSession()?.end !== null && !viewOnly;
 
   return (
-    <View className="gap-4 overflow-hidden rounded-3xl bg-[#0b55b4] p-3">
-      <Sky sunHeight={height} cloudPct={cloudPct ?? 0} />
-      <View accessible role="group" aria-label={`UV index ${spoken}`} className="items-start px-2 pt-2">
-        <Text variant="label" className="text-white">
-          UV index now
-        </Text>
-        <Text variant="display" className="text-[88px] leading-[96px] text-white">
-          {uvLabel(uv)}
-        </Text>
-        {uv !== null && <BandChip uv={uv} large />}
-      </View>
-      <View className="gap-3 rounded-[20px] bg-[#04102c]/55 p-3.5">
-        <View className="flex-row flex-wrap gap-3">
-          {offering && (
-            <Answer
-              label="Safe in the sun"
-              value={block ? 'Not now' : `${minutes} min`}
-              note={
-                block
-                  ? BLOCK_TEXTS[block].title
-                  : defaultSpf
-                    ? `With ${spfLabel(defaultSpf)}`
-                    : 'Without sunscreen'
-              }
-            />
-          )}
-          <BestTime outlook={outlook} day={day} />
-        </View>
-        {offering && (
-          <PillButton
-            label="Start session"
-            icon={Play}
-            large
-            variant={block ? 'tertiary' : 'primary'}
-            disabled={block === 'too-strong' || block === 'used-up'}
-            onPress={() => navigate('SessionSetup')}
+    <UvCard place={place} outlook={outlook}>
+      <View className="flex-row flex-wrap gap-3">
+        {showsSessionStart && (
+          <Answer
+            label="Safe in the sun"
+            value={block ? 'Not now' : `${minutes} min`}
+            note={
+              block
+                ? BLOCK_TEXTS[block].title
+                : defaultSpf
+                  ? `With ${spfLabel(defaultSpf)}`
+                  : 'Without sunscreen'
+            }
           />
         )}
+        <BestTime outlook={outlook} day={day} />
       </View>
-    </View>
+      {showsSessionStart && (
+        <PillButton
+          label="Start session"
+          icon={Play}
+          large
+          variant={block ? 'tertiary' : 'primary'}
+          disabled={block === 'too-strong' || block === 'used-up'}
+          onPress={() => navigate('SessionSetup')}
+        />
+      )}
+    </UvCard>
   );
 }
