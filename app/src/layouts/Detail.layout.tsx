@@ -16,7 +16,7 @@ export function DetailLayout({ title, aside, ...page }: Props): ReactNode {
   const header = (
     <>
       <PillButton label="Back" icon={ChevronLeft} iconOnly variant="tertiary" onPress={navigation.goBack} />
-      <Text variant="title" numberOfLines={2} className="flex-1 text-2xl">
+      <Text variant="title" numberOfLines={3} className="flex-1 text-2xl">
         {title}
       </Text>
       {aside}

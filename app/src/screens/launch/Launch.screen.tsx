@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
 import { Text } from '@/components/Text';
-import { UvCard } from '@/components/UvCard';
+import { UvCard } from '@/components/forecast/UvCard';
 import { useForecast, useLiveSession, useNow, usePlace } from '@/stores/hooks';
 
 /**

@@ -3,22 +3,22 @@ import { dayAt } from '@apricate/rules';
 import BedSingle from 'lucide-react-native/icons/bed-single';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { type ReactNode, useDeferredValue } from 'react';
+import { ConditionsCard } from '@/components/forecast/ConditionsCard';
+import { HoursCard } from '@/components/forecast/HoursCard';
+import { SkyCard } from '@/components/forecast/SkyCard';
 import { ForecastCredit } from '@/components/ForecastCredit';
 import { ForecastPending } from '@/components/ForecastPending';
+import { LiveSessionCard } from '@/components/LiveSessionCard';
 import { Row, RowGroup } from '@/components/Rows';
 import { UnsavedNotice } from '@/components/UnsavedNotice';
 import { NoPlace } from '@/components/NoPlace';
 import { TabLayout } from '@/layouts/Tab.layout';
 import { useForecast, useNow, usePlace, useStores } from '@/stores/hooks';
-import { ConditionsCard } from './components/ConditionsCard';
-import { HoursCard } from './components/HoursCard';
-import { LiveSessionCard } from './components/LiveSessionCard';
 import { OutsideActions } from './components/OutsideActions';
 import { PlaceButton } from './components/PlaceButton';
 import { PlanCard } from './components/PlanCard';
 import { ProtectionCard } from './components/ProtectionCard';
 import { Shortcuts } from './components/Shortcuts';
-import { SkyCard } from './components/SkyCard';
 import { StaleNotices } from './components/StaleNotices';
 
 export function TodayScreen(): ReactNode {
@@ -49,10 +49,10 @@ export function TodayScreen(): ReactNode {
               <PlanCard place={place} outlook={outlook} />
               <ConditionsCard outlook={outlook} day={day} />
               <HoursCard outlook={outlook} day={day} />
+              <ProtectionCard outlook={outlook} day={day} />
             </>
           )}
           <Shortcuts />
-          {day && <ProtectionCard outlook={outlook} day={day} />}
           <RowGroup>
             {day && <Row icon={CalendarDays} title="The week ahead" onPress={() => navigate('Week')} />}
             <Row

@@ -1,10 +1,14 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { type ReactNode, useState } from 'react';
+import { type LayoutChangeEvent, View } from 'react-native';
 import Svg, { Ellipse, G, Path } from 'react-native-svg';
 import { Sky } from '@/components/Sky';
 import { Text } from '@/components/Text';
 
-/** Sea, sand and a parasol. A short banner shows only the top of it. */
+const SHORE_ASPECT_RATIO = 400 / 220;
+/** The height above the shore that the title and the sun need. */
+const MIN_SKY_HEIGHT = 100;
+
+/** An illustration of sea, sand and a parasol. */
 function Shore(): ReactNode {
   return (
     <Svg width="100%" height="100%" viewBox="0 0 400 220">
@@ -31,15 +35,24 @@ interface Props {
 }
 
 export function SkyBanner({ title, cloudPct = 0, sunHeight = 0.6 }: Props): ReactNode {
+  const [hasRoomForShore, setHasRoomForShore] = useState(false);
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    setHasRoomForShore(layout.height >= MIN_SKY_HEIGHT + layout.width / SHORE_ASPECT_RATIO);
+  }
+
   return (
-    <View className="min-h-40 grow overflow-hidden rounded-3xl bg-[#0b55b4] p-5">
+    <View className="min-h-40 grow overflow-hidden rounded-3xl bg-[#0b55b4] p-5" onLayout={handleLayout}>
       <Sky sunHeight={sunHeight} cloudPct={cloudPct} />
-      <View aria-hidden className="absolute inset-0">
-        <View className="min-h-32 grow" />
-        <View className="aspect-[400/220] w-full">
+      {hasRoomForShore && (
+        <View
+          aria-hidden
+          className="absolute right-0 bottom-0 left-0"
+          style={{ aspectRatio: SHORE_ASPECT_RATIO }}
+        >
           <Shore />
         </View>
-      </View>
+      )}
       <Text variant="title" maxFontSizeMultiplier={1} className="w-3/5 text-[28px] leading-8 text-white">
         {title}
       </Text>

@@ -1,14 +1,14 @@
 import { buildOutlook, dayAt, type Place } from '@apricate/rules';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
+import { ConditionsCard } from '@/components/forecast/ConditionsCard';
+import { HoursCard } from '@/components/forecast/HoursCard';
+import { SkyCard } from '@/components/forecast/SkyCard';
 import { ForecastCredit } from '@/components/ForecastCredit';
 import { LoadingCards } from '@/components/ForecastPending';
 import { StateCard } from '@/components/StateCard';
 import { FAULT_TEXTS } from '@/lib/format';
 import { useNow, useStores } from '@/stores/hooks';
-import { ConditionsCard } from '../../today/components/ConditionsCard';
-import { HoursCard } from '../../today/components/HoursCard';
-import { SkyCard } from '../../today/components/SkyCard';
 import { useFreshRead } from '../hooks/useFreshRead';
 
 /** Read apart from the forecast store, so that looking at a spot saves nothing on the phone. */

@@ -12,15 +12,15 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { AlertsNotice } from '@/components/AlertsNotice';
 import { Card } from '@/components/Card';
+import type { ForecastCardProps } from '@/components/forecast/card-props';
 import { Notice } from '@/components/Notice';
 import { ButtonRow, PillButton } from '@/components/PillButton';
 import { Text } from '@/components/Text';
 import { NO_WINDOW_TEXTS } from '@/lib/offer';
 import { useReapplyDue } from '@/lib/useReapplyDue';
 import { useHour12, useLiveSession, useNow, useStores } from '@/stores/hooks';
-import type { TodayProps } from './today';
 
-function hoursText({ outlook, day }: TodayProps, hour12: boolean): string {
+function hoursText({ outlook, day }: ForecastCardProps, hour12: boolean): string {
   const hours = protectionHours(outlook.curve, day);
   const clock = (at: number): string => placeClock(outlook, at, hour12);
   if (hours) return `UV is 3 or more from ${clock(hours.from)} to ${clock(hours.to)}`;
@@ -30,7 +30,7 @@ function hoursText({ outlook, day }: TodayProps, hour12: boolean): string {
 }
 
 /** The hours that need protection, a tip for this one, and sunscreen without a session. */
-export function ProtectionCard({ outlook, day }: TodayProps): ReactNode {
+export function ProtectionCard({ outlook, day }: ForecastCardProps): ReactNode {
   const { sunscreen } = useStores();
   const [now, hour12, due] = [useNow(), useHour12(), useReapplyDue()];
   const underWay = useLiveSession()?.end === null;

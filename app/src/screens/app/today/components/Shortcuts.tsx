@@ -27,7 +27,7 @@ export function Shortcuts(): ReactNode {
           onPress={() => navigate(name)}
           className="flex-1"
         >
-          <Card className="aspect-square max-h-32 w-full items-center justify-center gap-1.5 p-0">
+          <Card className="items-center gap-1.5 px-0 pt-5 pb-4">
             <IconBadge of={icon} className="rounded-2xl" />
             <Text variant="strong" maxFontSizeMultiplier={1.3}>
               {name}

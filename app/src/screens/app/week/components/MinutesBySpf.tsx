@@ -23,7 +23,7 @@ export function MinutesBySpf({ curve, at }: { curve: Curve; at: number }): React
       <Text variant="label" className="text-center">
         Safe minutes from this hour
       </Text>
-      <View className="flex-row flex-wrap justify-around gap-2">
+      <View className="flex-row flex-wrap justify-around gap-x-3 gap-y-2">
         {SPF_OPTIONS.map(({ value: spf, label, spoken }) => {
           const { minutes } = sunOffer({ ...exposure, spf });
           return (

@@ -1,7 +1,7 @@
 import type { Outlook, OutlookDay } from '@apricate/rules';
 
-/** What Today's cards draw from. */
-export interface TodayProps {
+/** Props shared by the forecast cards on Today and on a spot's screen. */
+export interface ForecastCardProps {
   outlook: Outlook;
   day: OutlookDay;
   /** For a place other than the selected one: its weather, without the person's minutes and risk. */

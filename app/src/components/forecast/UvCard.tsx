@@ -10,9 +10,9 @@ import {
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useNow } from '@/stores/hooks';
-import { BandChip } from './BandChip';
-import { Sky } from './Sky';
-import { Text } from './Text';
+import { BandChip } from '../BandChip';
+import { Sky } from '../Sky';
+import { Text } from '../Text';
 
 interface Props {
   place: Place;

@@ -9,7 +9,7 @@ import { RiskMeter } from '@/components/RiskMeter';
 import { pctLabel, tempLabel } from '@/lib/format';
 import { useOffer } from '@/lib/offer';
 import { useHour12, useProfile } from '@/stores/hooks';
-import type { TodayProps } from './today';
+import type { ForecastCardProps } from './card-props';
 
 function burnText(uv: number | null, minutes: number | null): string {
   if (uv === null) return 'The UV is unknown, so protect your skin as if it were high.';
@@ -19,7 +19,7 @@ function burnText(uv: number | null, minutes: number | null): string {
   return `Unprotected skin like yours burns in about ${durationLabel(minutes)}.`;
 }
 
-export function ConditionsCard({ outlook, day, viewOnly }: TodayProps): ReactNode {
+export function ConditionsCard({ outlook, day, viewOnly }: ForecastCardProps): ReactNode {
   const [hour12, { unitsTemp }] = [useHour12(), useProfile()];
   const { exposure, pct } = useOffer(0);
   const { uv, tempC, cloudPct } = conditionsAt(outlook, exposure.now);

@@ -6,11 +6,11 @@ import { View } from 'react-native';
 import { zoneLabel } from '@/components/ForecastCredit';
 import { PillButton } from '@/components/PillButton';
 import { Text } from '@/components/Text';
-import { UvCard } from '@/components/UvCard';
+import { UvCard } from './UvCard';
 import { spfLabel } from '@/lib/format';
 import { BLOCK_TEXTS, NO_WINDOW_TEXTS, useOffer } from '@/lib/offer';
 import { useHour12, useLiveSession, useNow, useProfile } from '@/stores/hooks';
-import type { TodayProps } from './today';
+import type { ForecastCardProps } from './card-props';
 
 function Answer({ label, value, note }: { label: string; value: string; note: string }): ReactNode {
   return (
@@ -28,7 +28,7 @@ function Answer({ label, value, note }: { label: string; value: string; note: st
   );
 }
 
-function BestTime({ outlook, day }: TodayProps): ReactNode {
+function BestTime({ outlook, day }: ForecastCardProps): ReactNode {
   const [now, hour12] = [useNow(), useHour12()];
   const best = bestWindow(outlook.curve, day, now);
   const label = 'Best tan window';
@@ -47,7 +47,7 @@ function BestTime({ outlook, day }: TodayProps): ReactNode {
 }
 
 /** Answers at a glance: can I go out now, for how long, and when is best? */
-export function SkyCard({ place, outlook, day, viewOnly }: TodayProps & { place: Place }): ReactNode {
+export function SkyCard({ place, outlook, day, viewOnly }: ForecastCardProps & { place: Place }): ReactNode {
   const { navigate } = useNavigation();
   const { defaultSpf } = useProfile();
   const { block, minutes } = useOffer(defaultSpf);
