@@ -117,3 +117,13 @@ test('a long log scrolls to its first session', async ({ phone, page }) => {
     await expect(phone.text('The very first')).toBeInViewport({ timeout: 500 });
   }).toPass();
 });
+
+test('the tabs accept taps while the undo toast is shown', async ({ phone }) => {
+  await phone.open({ uv: 4, records: history({ count: 1 }), path: '/log' });
+  await phone.tap(/ min \d\d:\d\d/, 'Delete session');
+
+  await phone.tab('Vitamin D');
+
+  await expect(phone.button('Adjust')).toBeVisible();
+  await expect(phone.button('Undo')).toBeVisible();
+});

@@ -62,3 +62,12 @@
 [role='switch'][aria-checked='true'] .switch__thumb {
   inset-inline-start: 18px !important;
 }
+
+/* The toasts' container fills the screen. Fabric flattens it, but in a browser it would receive every click. */
+.pointer-events-box-none {
+  pointer-events: none;
+}
+
+.toast__root {
+  pointer-events: auto;
+}

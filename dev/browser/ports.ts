@@ -37,10 +37,10 @@ function fillable(storage: Storage): Storage {
   };
 }
 
-/** Replaces expo-localization, whose web implementation does not report the hour cycle. */
+/** The web implementation of expo-localization does not report the hour cycle. */
 function getLocalePreferences(): ReturnType<Device['habits']> {
-  const isUsLocale = navigator.language.endsWith('-US');
-  return { hour12: isUsLocale, unitsTemp: isUsLocale ? 'F' : 'C' };
+  const { hour12 = false } = Intl.DateTimeFormat([], { hour: 'numeric' }).resolvedOptions();
+  return { ...device.habits(), hour12 };
 }
 
 /** The real API client, storage and device, with stand-ins for what a browser lacks or the panel steers. */
