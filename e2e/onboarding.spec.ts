@@ -62,3 +62,17 @@ test.describe('an American phone that refuses notifications', () => {
     await expect(page.getByRole('switch', { checked: false })).toHaveCount(5);
   });
 });
+
+test('the goal shade Natural turns the tan window alert off', async ({ phone, page }) => {
+  await phone.open({ profile: null, uv: 6 });
+  await phone.tap('I accept');
+  await phone.choose(/^Type II /);
+  await phone.tap('Continue');
+
+  await phone.choose('Shade 1, Natural');
+  await phone.tap('Continue', 'Allow location', 'Allow notifications');
+
+  await phone.tab('Settings');
+  await expect(page.getByRole('switch', { name: 'UV too strong' })).toBeChecked();
+  await expect(page.getByRole('switch', { name: 'Best window opens' })).not.toBeChecked();
+});

@@ -42,3 +42,24 @@ test('at UV 12 one tap records sunscreen, and time outside starts while Start se
   await expect(phone.text('More sun today is likely to burn')).toBeVisible();
   await expect(phone.text(/Next turn|safe minutes/i)).toHaveCount(0);
 });
+
+test('time outside that ran until sunset can be shortened before it is saved', async ({ phone }) => {
+  await phone.open({ time: at('08:00'), uv: UV_12_DAY });
+  await phone.tap("I'm outside anyway", 'Start counting');
+  await phone.wait(12 * 60);
+
+  await phone.tap('I went in earlier');
+  await phone.field('Minutes in the sun').fill('40');
+  await phone.tap('Done');
+
+  await expect(phone.text('08:00–08:40')).toBeVisible();
+});
+
+test('the timer warns that overdue sunscreen makes the burn risk an underestimate', async ({ phone }) => {
+  await phone.open({ time: at('08:00'), uv: UV_12_DAY, profile: { defaultSpf: 50 } });
+  await phone.tap("I'm outside anyway", 'Start counting');
+
+  await phone.wait(121);
+
+  await expect(phone.text('your real burn risk may be higher than shown')).toBeVisible();
+});

@@ -103,3 +103,17 @@ test('a plan is made, started from Today, ticked, revised, and kept for seven da
   await phone.wait(7 * DAY_MIN);
   await expect(phone.text("Couldn't confirm your subscription")).toBeVisible();
 });
+
+test('adding a session from a missed plan day opens the form on that day', async ({ phone }) => {
+  await phone.open({
+    ...PREMIUM,
+    time: at('10:00', '2027-06-18'),
+    uv: 5,
+    records: { plan: PLAN },
+    path: '/plan',
+  });
+
+  await phone.tap(/^Tue 15 Jun/, 'I tanned without the timer');
+
+  await expect(phone.button('Earlier day').locator('..')).toContainText('Tue 15 Jun');
+});

@@ -194,3 +194,20 @@ test("at most 48 are pending, and a session's come first", () => {
   expect(kinds.filter((alert) => /^(half-dose|head-inside)/.test(alert))).toHaveLength(2);
   expect(kinds.filter((alert) => /^(window|high-uv)/.test(alert))).toEqual([]);
 });
+
+describe('time outside after earlier sun', () => {
+  const profile = { ...PROFILE, alerts: NO_TOGGLES };
+
+  test('warns at 95 % of MED when it starts above 80 %', () => {
+    // 207.5 J/m² is 83 % for type II, and UV 4 adds 6 J/m² a minute.
+    const session = startAt('10:00', outlookOf(4), { type: 'outside', doseJm2: 207.5 });
+    expect(wanted('10:00', { session, profile })).toMatchObject([
+      { at: at('10:05'), title: 'Head inside now', body: expect.stringContaining('about to burn') },
+    ]);
+  });
+
+  test('warns only at 80 % when it starts between 50 % and 80 %', () => {
+    const session = startAt('10:00', outlookOf(4), { type: 'outside', doseJm2: 170 });
+    expect(list('10:00', { session, profile })).toEqual(['head-inside 10:05']);
+  });
+});

@@ -30,20 +30,35 @@ const TEXTS = {
 
 const SUNBED_OVER = { title: 'Time is up', body: 'Your session is over. Get off the sunbed.' };
 
+/** For time outside that starts at or above `HEAD_INSIDE_PCT`, and so never crosses it. */
+const FINAL_WARNING = { pct: 95, body: 'Your skin is about to burn. Find shade or cover up.' };
+
 function alert(kind: keyof typeof TEXTS, about: string, at: number): Alert {
   return { id: `${kind}:${about}`, at, ...TEXTS[kind] };
 }
 
-function riskAlerts(session: LiveSession, from: number): Alert[] {
-  const crossing = (kind: 'half-dose' | 'head-inside', pct: number): Alert[] => {
-    const at = whenRiskReaches(pct, sessionExposure(session, from));
-    const pastItAlready = doseLeft(pct, session.skinType, session.priorDoseJm2) <= 0;
-    const inDaylight = at < Math.min(sundown(sessionCurve(session), session.startAt), from + LONGEST_DAY);
-    return inDaylight && !pastItAlready ? [alert(kind, session.id, at)] : [];
-  };
+/** Returns an alert for each dose threshold that the session crosses between `from` and sunset. */
+function listRiskAlerts(session: LiveSession, from: number): Alert[] {
   if (session.type === 'sunbed') return [];
-  const half = session.type === 'outside' ? crossing('half-dose', RISING_PCT) : [];
-  return [...half, ...crossing('head-inside', HEAD_INSIDE_PCT)];
+  const exposure = sessionExposure(session, from);
+  const daylightEnd = Math.min(sundown(exposure.curve, session.startAt), from + LONGEST_DAY);
+  const wasReachedBeforeStart = (pct: number): boolean =>
+    doseLeft(pct, session.skinType, session.priorDoseJm2) <= 0;
+
+  function listThresholdAlerts(kind: 'half-dose' | 'head-inside', pct: number): Alert[] {
+    const at = whenRiskReaches(pct, exposure);
+    return at < daylightEnd && !wasReachedBeforeStart(pct) ? [alert(kind, session.id, at)] : [];
+  }
+
+  if (session.type === 'sun') return listThresholdAlerts('head-inside', HEAD_INSIDE_PCT);
+  if (wasReachedBeforeStart(HEAD_INSIDE_PCT)) {
+    const { pct, body } = FINAL_WARNING;
+    return listThresholdAlerts('head-inside', pct).map((warning) => ({ ...warning, body }));
+  }
+  return [
+    ...listThresholdAlerts('half-dose', RISING_PCT),
+    ...listThresholdAlerts('head-inside', HEAD_INSIDE_PCT),
+  ];
 }
 
 function endAlert(session: LiveSession, at: number): Alert {
@@ -55,7 +70,7 @@ export function sessionAlerts(session: LiveSession, toggles: Profile['alerts'], 
   // Until the summary is opened, assume that the person missed the first alert and is still out.
   if (end)
     return end.by === 'countdown' && !session.reviewed
-      ? [endAlert(session, end.at), ...riskAlerts(session, end.at)]
+      ? [endAlert(session, end.at), ...listRiskAlerts(session, end.at)]
       : [];
   if (session.pausedAt !== null) return [];
 
@@ -69,7 +84,7 @@ export function sessionAlerts(session: LiveSession, toggles: Profile['alerts'], 
       : [];
   return [
     ...(session.limitMs === null ? [] : [endAlert(session, span.to)]),
-    ...riskAlerts(session, Math.min(now, session.seenAt)),
+    ...listRiskAlerts(session, Math.min(now, session.seenAt)),
     ...(strong ? [alert('strong-uv', id, strong.from)] : []),
     ...breaks('turn', session.turnIntervalMin),
     ...breaks('water', session.waterIntervalMin),

@@ -1,7 +1,15 @@
 import { safeDuration, skyBlock, type StartBlock } from '../exposure';
 import { HOUR, nextMidnight, phoneDate, SECOND } from '../time';
 import { type Curve, type CurvePoint, pointAt, sliceCurve, uvAt } from '../uv';
-import { elapsedMs, LONGEST_DAY, plannedEnd, sessionCurve, sessionExposure, sessionState } from './progress';
+import {
+  elapsedMs,
+  LONGEST_DAY,
+  plannedEnd,
+  sessionCurve,
+  sessionExposure,
+  sessionState,
+  whenElapsed,
+} from './progress';
 import type { LiveSession } from './session.schema';
 
 const LONGEST_PAUSE = 3 * HOUR;
@@ -66,6 +74,14 @@ export function resumeSession(session: LiveSession, now: number): LiveSession {
 export function endSession(session: LiveSession, now: number): LiveSession {
   if (session.end) return session;
   return { ...session, pausedAt: null, seenAt: now, end: { at: session.pausedAt ?? now, by: 'person' } };
+}
+
+/** Ends a finished session after `durationMs` in the sun, dropping later pauses. It never lengthens one. */
+export function truncateSession(session: LiveSession, durationMs: number): LiveSession {
+  const endAt = whenElapsed(session, durationMs);
+  if (!session.end || endAt >= session.end.at) return session;
+  const pauses = session.pauses.filter(({ from }) => from < endAt);
+  return { ...session, pauses, extraMin: 0, end: { at: endAt, by: 'person' } };
 }
 
 function agrees(curve: Curve, { at, uv, uvClear }: CurvePoint): boolean {

@@ -16,6 +16,7 @@ import {
   settle,
   shiftSession,
   summarise,
+  truncateSession,
   wasCloudy,
 } from '..';
 import { at, BEACH, hhmm, outlookOf, startAt } from '../../test/samples';
@@ -143,5 +144,31 @@ describe('time outside', () => {
     const session = resumeSession(pauseSession(outside('12:00'), at('12:30')), at('13:00'));
     expect(settle(session, at('19:59'))).toMatchObject({ end: null, pausedAt: null });
     expect(settle(session, at('09:00', '2027-06-16')).end).toEqual({ at: at('20:00'), by: 'sunset' });
+  });
+});
+
+describe('truncateSession', () => {
+  const started = startAt('10:00', outlookOf(4), { type: 'outside' });
+  const resumed = resumeSession(pauseSession(started, at('10:30')), at('11:00'));
+  const session = endSession(resumed, at('18:00'));
+
+  test('recomputes the dose for the shorter duration', () => {
+    expect(summarise(truncateSession(session, 20 * MINUTE), at('18:00')).doseJm2).toBe(120);
+  });
+
+  test('keeps a pause that precedes the new end', () => {
+    expect(truncateSession(session, 45 * MINUTE).end.at).toBe(at('11:15'));
+  });
+
+  test('drops a pause that starts at the new end', () => {
+    expect(truncateSession(session, 30 * MINUTE)).toMatchObject({ pauses: [], end: { at: at('10:30') } });
+  });
+
+  test('does not lengthen a session', () => {
+    expect(truncateSession(session, 10 * HOUR)).toBe(session);
+  });
+
+  test('does not end a running session', () => {
+    expect(truncateSession(resumed, 20 * MINUTE)).toBe(resumed);
   });
 });

@@ -38,13 +38,15 @@ export function OnboardingScreen(): ReactNode {
     void places.locate();
   }
 
-  function finish(answers: ProfileAnswers): void {
+  function saveProfile(answers: ProfileAnswers): void {
+    // Goal shade 1 is the natural tone, so there is no tan window to announce.
+    const hasTanningGoal = answers.goalShade > 1;
     profile.save({
       ...answers,
       disclaimerAcceptedAt,
       reapplyMin: REAPPLY_MIN.default,
       unitsTemp: ports.device.habits().unitsTemp,
-      alerts: { window: true, turn: true, reapply: true, highUv: true, water: true },
+      alerts: { window: hasTanningGoal, turn: true, reapply: true, highUv: true, water: true },
     });
   }
 
@@ -74,7 +76,7 @@ export function OnboardingScreen(): ReactNode {
     case 3:
       return <PermissionStep {...position} ask="location" request={askLocation} onDone={next} />;
     default: {
-      const submit = handleSubmit((answers) => attempt(() => finish(answers)));
+      const submit = handleSubmit((answers) => attempt(() => saveProfile(answers)));
       return (
         <PermissionStep {...position} ask="alerts" request={alerts.request} onDone={() => void submit()} />
       );

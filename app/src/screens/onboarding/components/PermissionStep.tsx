@@ -39,7 +39,7 @@ const ASKS = {
       {
         icon: Sunrise,
         title: 'The best time, and the worst',
-        text: 'One alert when your window opens, and one when UV gets too strong.',
+        text: 'One alert when UV gets too strong and, if you want a tan, one when your window opens.',
       },
     ],
   },

@@ -6,6 +6,7 @@ import { NumberSheet } from '@/components/Number.sheet';
 import { Row, RowGroup, SwitchRow } from '@/components/Rows';
 import { useSheet } from '@/lib/useSheet';
 import { useNow, useStores } from '@/stores/hooks';
+import { ShortenSessionRow } from './ShortenSessionRow';
 
 /** For when the day went otherwise than the timer assumed. */
 export function Corrections({ session }: { session: LiveSession }): ReactNode {
@@ -22,6 +23,7 @@ export function Corrections({ session }: { session: LiveSession }): ReactNode {
           value={extraMin ? `+${extraMin} min` : undefined}
           onPress={show}
         />
+        {session.type === 'outside' && <ShortenSessionRow session={session} />}
         {wasCloudy(session, now) && (
           <SwitchRow
             icon={CloudSun}

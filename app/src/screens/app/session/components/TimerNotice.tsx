@@ -8,17 +8,20 @@ import {
   summarise,
   uvAt,
 } from '@apricate/rules';
+import SprayCan from 'lucide-react-native/icons/spray-can';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Umbrella from 'lucide-react-native/icons/umbrella';
 import type { ReactNode } from 'react';
 import { Notice } from '@/components/Notice';
 import { BLOCK_TEXTS } from '@/lib/offer';
+import { useReapplyDue } from '@/lib/useReapplyDue';
 import { useNow } from '@/stores/hooks';
 
 /** The most pressing thing to know about the session, if there is one. */
 export function TimerNotice({ session }: { session: LiveSession }): ReactNode {
   const now = useNow();
+  const reapplyDueAt = useReapplyDue();
   const { type, limitMs, safeMin } = session;
   if (type === 'sunbed') return null;
   if (session.pausedAt !== null) {
@@ -45,6 +48,16 @@ export function TimerNotice({ session }: { session: LiveSession }): ReactNode {
   }
   if (type === 'sun' && skyBlock(uvAt(sessionCurve(session), now)) === 'too-strong') {
     return <Notice icon={TriangleAlert} tone="danger" {...BLOCK_TEXTS['too-strong']} />;
+  }
+  if (session.spf > 0 && reapplyDueAt !== null && reapplyDueAt <= now) {
+    return (
+      <Notice
+        icon={SprayCan}
+        tone="warning"
+        title="Time to reapply"
+        text="Until you do, your real burn risk may be higher than shown."
+      />
+    );
   }
   if (limitMs === null || safeMin === null || limitMs > (safeMin - 1) * MINUTE) return null;
   const title = `Shortened to ${Math.round(limitMs / MINUTE)} min`;
