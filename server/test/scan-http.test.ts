@@ -147,8 +147,8 @@ describe('the pool', () => {
   test('a worker that dies fails only its own scan, and is replaced', async () => {
     const before = await post(form(portrait));
     const worker = workers.at(-1)!;
-    const running = server.services.scans.analyse(portrait).catch((error) => error);
-    const waiting = server.services.scans.analyse(portrait);
+    const running = server.services.scans.analyse(new Uint8Array(portrait)).catch((error) => error);
+    const waiting = server.services.scans.analyse(new Uint8Array(portrait));
     await worker.terminate();
 
     expect(await running).toMatchObject({ status: 503, details: { retryAfterSeconds: 3 } });

@@ -10,7 +10,8 @@ export interface Photo {
 }
 
 export const BACKDROP = '#808080';
-const WORKING_SIDE = 1500;
+/** At most a third of a 12 MP photo's long side, the ratio from which sharp decodes a JPEG at half size. */
+const WORKING_SIDE = 1320;
 
 export function edit({ data, width, height }: Photo): Sharp {
   return sharp(data, { raw: { width, height, channels: 3 } });

@@ -13,7 +13,8 @@ const DEADLINE = 30 * SECOND;
 export interface ScanService {
   /** Holds a place in the queue while `work` runs, or answers 503 at once when there is none. */
   withPlace(work: () => Promise<void>): Promise<void>;
-  analyse(photo: Uint8Array): Promise<ScanResult>;
+  /** Transfers `photo.buffer` to a worker thread, which detaches it from the caller. */
+  analyse(photo: Uint8Array<ArrayBuffer>): Promise<ScanResult>;
   close(): Promise<void>;
 }
 
@@ -54,7 +55,7 @@ export function createScanService(workers: number, logger: Logger): ScanService 
       // The models load with the first scan, so they cost the server's start nothing.
       pool ??= startPool();
       const outcome = await pool
-        .run(photo, { signal: AbortSignal.timeout(DEADLINE) })
+        .run(photo, { transferList: [photo.buffer], signal: AbortSignal.timeout(DEADLINE) })
         .catch((error: unknown) => {
           logFailure(error);
           throw unavailable('The analysis was interrupted. Try again shortly.');

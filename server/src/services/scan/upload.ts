@@ -1,4 +1,5 @@
 import type { IncomingMessage } from 'node:http';
+import { Transform } from 'node:stream';
 import { SECOND } from '@apricate/rules';
 import { Busboy, type BusboyInstance } from '@fastify/busboy';
 import { ProblemError } from '../../lib/problem';
@@ -23,12 +24,22 @@ function createParser(request: IncomingMessage): BusboyInstance {
   }
 }
 
+/** Passes on one chunk per event loop iteration, so that a fast upload does not delay other requests. */
+function createYieldingStream(): Transform {
+  return new Transform({
+    transform(chunk, _encoding, callback) {
+      setImmediate(() => callback(null, chunk));
+    },
+  });
+}
+
 /**
  * Reads a form into memory a packet at a time. `Request.formData` parses the whole body in one go, which
  * holds up every other request for as long as that takes.
  */
 export async function readUpload(request: IncomingMessage): Promise<Form> {
-  if (Number(request.headers['content-length']) > MAX_BODY_BYTES) throw tooLarge();
+  const bodySizeLimit = Number(request.headers['content-length'] ?? MAX_BODY_BYTES);
+  if (bodySizeLimit > MAX_BODY_BYTES) throw tooLarge();
   const parser = createParser(request);
   const form = new Map<string, Form[string]>();
 
@@ -45,20 +56,24 @@ export async function readUpload(request: IncomingMessage): Promise<Form> {
 
     function finish(problem?: ProblemError): void {
       clearTimeout(stall);
-      request.off('data', count).unpipe(parser);
+      request.off('data', count).unpipe();
       if (problem) reject(problem);
       else resolve();
     }
 
     parser.on('field', (name, value) => form.set(name, value));
     parser.on('file', (name, file) => {
-      const chunks: Buffer[] = [];
-      file.on('data', (chunk) => chunks.push(chunk));
+      // Filled chunk by chunk, because one copy of the whole file would block the event loop.
+      const fileBuffer = Buffer.alloc(bodySizeLimit);
+      let fileSize = 0;
+      file.on('data', (chunk: Buffer) => {
+        fileSize += chunk.copy(fileBuffer, fileSize);
+      });
       file.on('limit', () => finish(tooLarge())).on('error', refuse);
-      file.on('end', () => form.set(name, Buffer.concat(chunks)));
+      file.on('end', () => form.set(name, fileBuffer.subarray(0, fileSize)));
     });
     parser.on('filesLimit', refuse).on('partsLimit', refuse).on('error', refuse).on('finish', finish);
-    request.on('error', refuse).on('data', count).pipe(parser);
+    request.on('error', refuse).on('data', count).pipe(createYieldingStream()).pipe(parser);
   });
   return Object.fromEntries(form);
 }
