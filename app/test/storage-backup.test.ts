@@ -148,6 +148,10 @@ describe('reading a file', () => {
       'damaged at “date” in session 2',
       changed({ sessions: [BACKUP.sessions[0], { ...BACKUP.sessions[1], date: '14/06/2027' }] }),
     ],
+    [
+      'damaged at “startAt” in session 1',
+      changed({ sessions: [{ ...BACKUP.sessions[0], startAt: 1_813_053_600 }] }),
+    ],
   ])('says "%s"', async (message, text) => {
     await expect(read(text)).rejects.toThrow(message);
   });

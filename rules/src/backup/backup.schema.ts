@@ -4,18 +4,24 @@ import { planSchema } from '../plan';
 import { profileSchema } from '../profile';
 import { scoredScanSchema } from '../scan';
 import { sessionSchema } from '../session';
-import { instantSchema } from '../time';
+import { DAY, instantSchema } from '../time';
 import { manualVitDSchema } from '../vitamin-d';
 
 /** Enough to tell our file, of any version and however damaged, from another. */
 export const backupHeadSchema = z.object({ app: z.literal('apricate'), format: z.unknown().optional() });
+
+/** Rejects a `startAt` that no time zone maps to `date`, such as one converted to seconds. */
+const datedSessionSchema = sessionSchema.refine(
+  ({ startAt, date }) => Math.abs(startAt - Date.parse(date)) < 2 * DAY,
+  { path: ['startAt'] },
+);
 
 /** All that a person would miss on a new phone. Photos, the entitlement and the install id stay out. */
 const personalDataSchema = z.object({
   profile: profileSchema.nullable(),
   places: z.array(placeSchema),
   plan: planSchema.nullable(),
-  sessions: z.array(sessionSchema),
+  sessions: z.array(datedSessionSchema),
   vitaminD: z.array(manualVitDSchema),
   scans: z.array(scoredScanSchema),
   /** The text of each record that could not be read, by its key. */
