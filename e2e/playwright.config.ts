@@ -17,7 +17,7 @@ export default defineConfig({
     { name: 'screenshots', testMatch: '*.tour.ts', timeout: 300_000 },
   ],
   fullyParallel: true,
-  workers: '75%',
+  workers: '100%',
   timeout: 90_000,
   expect: { timeout: 15_000 },
   forbidOnly: !!process.env.CI,

@@ -5,6 +5,6 @@
 export const RETAKE_NOISE: Record<'tan' | 'evenness' | 'damage' | 'skinAge', number> = {
   tan: 7,
   evenness: 4,
-  damage: 5,
+  damage: 6,
   skinAge: 5,
 };
