@@ -8,6 +8,7 @@ export default defineConfig({
     // app/test/phone runs under jest-expo.
     exclude: ['**/node_modules/**', 'app/test/phone/**'],
     env: { TZ: 'UTC' },
+    maxWorkers: '100%',
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

@@ -16,6 +16,7 @@ const UNTRANSPILED = [
 
 module.exports = {
   globalSetup: '<rootDir>/test/phone/support/compile-styles.js',
+  maxWorkers: '100%',
   testTimeout: 120_000,
   projects: ['ios', 'android'].map((platform) => ({
     preset: `jest-expo/${platform}`,

@@ -104,8 +104,8 @@ export interface Device {
   randomId(): string;
   isActive(): boolean;
   onActiveChange(listener: (active: boolean) => void): Unsubscribe;
-  /** Resolves when the JavaScript thread has no render or input work queued. */
-  waitForIdle(): Promise<void>;
+  /** Resolves after the next frame has been drawn. It may stay pending while the app is in the background. */
+  waitForFrame(): Promise<void>;
   openSettings(): void;
 }
 

@@ -84,7 +84,7 @@ export async function openPhone({
       randomId: () => `id-${(ids += 1)}`,
       isActive: active.getState,
       onActiveChange: active.subscribe,
-      async waitForIdle() {},
+      async waitForFrame() {},
       openSettings() {},
     },
     photos: memoryPhotos(),

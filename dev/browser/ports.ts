@@ -60,8 +60,6 @@ export const ports: Ports = {
   device: {
     ...device,
     habits: getLocalePreferences,
-    // Safari has no requestIdleCallback.
-    waitForIdle: 'requestIdleCallback' in window ? device.waitForIdle : () => Promise.resolve(),
     isActive: () => world.getState().app === 'open',
     onActiveChange: (listener) =>
       world.subscribe(({ app }, before) => app !== before.app && listener(app === 'open')),

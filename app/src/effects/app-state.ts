@@ -23,7 +23,7 @@ export function watchAppState(stores: Stores, onForeground: () => void): Unsubsc
   }
 
   // The first render needs only stored data, so it goes ahead of the effects.
-  void ports.device.waitForIdle().then(() => {
+  void ports.device.waitForFrame().then(() => {
     if (!records.isClosed() && ports.device.isActive()) handleActiveChange(true);
   });
   const unsubscribe = ports.device.onActiveChange(handleActiveChange);

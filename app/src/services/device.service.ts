@@ -3,8 +3,6 @@ import { getCalendars, getLocales } from 'expo-localization';
 import { AppState, Linking } from 'react-native';
 import type { Clock, Device } from '@/ports';
 
-const IDLE_TIMEOUT_MS = 3000;
-
 export const systemClock: Clock = {
   now: () => Date.now(),
   uptime: () => performance.now(),
@@ -24,7 +22,7 @@ export const device: Device = {
     });
     return () => subscription.remove();
   },
-  waitForIdle: () =>
-    new Promise((resolve) => requestIdleCallback(() => resolve(), { timeout: IDLE_TIMEOUT_MS })),
+  // An animation frame callback runs before its frame is drawn, and the timeout after it.
+  waitForFrame: () => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve))),
   openSettings: () => void Linking.openSettings(),
 };
