@@ -93,3 +93,9 @@
     }
   }
 }
+
+/* A toast appears over the header, which has the same background colour. */
+.toast__root {
+  border-width: 1px;
+  border-color: var(--color-field-border);
+}

@@ -1,4 +1,4 @@
-import { buildOutlook, clearSkyUv, HOUR, MINUTE, peakHour } from '@apricate/rules';
+import { buildOutlook, clearSkyUv, HOUR, MINUTE, findPeakHour } from '@apricate/rules';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { uvOnHour } from '../src/services/forecast/resample';
@@ -107,8 +107,8 @@ describe('UV', () => {
     const minutes = Array.from({ length: 24 * 12 }, (_, step) => day.from + step * 5 * MINUTE);
     const truePeak = minutes.reduce((best, at) => (truth(at) > truth(best) ? at : best));
     for (const { at, uv } of day.hours) expect(Math.abs(uv! - truth(at))).toBeLessThan(0.25);
-    expect(Math.abs(peakHour(day)!.at - truePeak)).toBeLessThanOrEqual(HOUR / 2);
-    expect(peakHour(day)!.uv).toBeGreaterThan(truth(truePeak) - 0.15);
+    expect(Math.abs(findPeakHour(day)!.at - truePeak)).toBeLessThanOrEqual(HOUR / 2);
+    expect(findPeakHour(day)!.uv).toBeGreaterThan(truth(truePeak) - 0.15);
   });
 
   it('never loses a peak to resampling, whatever the cloud', () => {

@@ -6,7 +6,7 @@ import {
   HOUR,
   type Outlook,
   type OutlookDay,
-  peakHour,
+  findPeakHour,
   placeClock,
   UV_BANDS,
   uvBand,
@@ -71,7 +71,7 @@ export function HourlyChart({ outlook, day, children }: Props): ReactNode {
   const hours = chartHours(day);
   const holding = (at = NaN): ForecastHour | undefined =>
     hours.find((hour) => at >= hour.at && at < hour.at + HOUR);
-  const picked = holding(pickedAt) ?? holding(now) ?? holding(peakHour(day)?.at) ?? hours[0];
+  const picked = holding(pickedAt) ?? holding(now) ?? holding(findPeakHour(day)?.at) ?? hours[0];
   if (!picked) return null;
   const index = hours.indexOf(picked);
   const headline = (hour: ForecastHour): string =>

@@ -3,7 +3,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Sun from 'lucide-react-native/icons/sun';
 import type { ReactNode } from 'react';
-import { countLabel } from '@/lib/format';
+import { countLabel, formatCompactDuration } from '@/lib/format';
 import { Figures } from './Figures';
 import { RiskMeter } from './RiskMeter';
 
@@ -13,7 +13,7 @@ export function SessionFigures({ session }: { session: Session }): ReactNode {
     <>
       <Figures
         items={[
-          { icon: Hourglass, label: 'Duration', value: `${sessionMinutes(session)} min` },
+          { icon: Hourglass, label: 'Duration', value: formatCompactDuration(sessionMinutes(session)) },
           { icon: Sun, label: 'Peak UV', value: uvLabel(sessionPeakUv(session)) },
           { icon: Sparkles, label: 'Vitamin D (est.)', value: `${countLabel(session.vitDIu)} IU` },
         ]}

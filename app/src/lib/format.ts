@@ -39,3 +39,9 @@ export function stopwatchLabel(ms: number, round: (seconds: number) => number = 
   const seconds = Math.max(0, round(ms / SECOND));
   return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 }
+
+/** Formats `minutes` for a narrow column: "110 min" up to two hours, and "2 h 05" above. */
+export function formatCompactDuration(minutes: number): string {
+  if (minutes <= 120) return `${minutes} min`;
+  return `${Math.floor(minutes / 60)} h ${String(minutes % 60).padStart(2, '0')}`;
+}

@@ -33,3 +33,7 @@ test('our colours reach components in light and dark', () => {
   act(() => Uniwind.setTheme('dark'));
   expect(button.current.backgroundColor).toBe('#ffab60');
 });
+
+test("a toast has a border in addition to the library's styles", () => {
+  expect(resolve('toast__root').current).toMatchObject({ borderWidth: 1, overflow: 'hidden' });
+});

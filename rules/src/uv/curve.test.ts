@@ -7,7 +7,7 @@ import {
   cleanUv,
   dayAt,
   noWindowReason,
-  peakHour,
+  findPeakHour,
   placeClock,
   protectionHours,
   sundown,
@@ -144,8 +144,8 @@ describe('the day', () => {
   });
 
   test('has a peak hour, unless it is all zero', () => {
-    expect(peakHour(beach.days[0])).toMatchObject({ at: at('13:00'), uv: 10 });
-    expect(peakHour(outlookOf(0).days[0])).toBeNull();
+    expect(findPeakHour(beach.days[0])).toMatchObject({ at: at('13:00'), uv: 10 });
+    expect(findPeakHour(outlookOf(0).days[0])).toBeNull();
   });
 
   test('needs protection from 3 up', () => {
@@ -156,4 +156,9 @@ describe('the day', () => {
   test('ends at dusk, and not under a dark cloud', () => {
     expect(hhmm(sundown(outlookOf(BEACH.with(14, 0), { uvClear: BEACH }).curve, at('09:00')))).toBe('20:00');
   });
+});
+
+test('the peak of a winter day whose UV rounds to one value is its middle hour', () => {
+  const winterUv = BEACH.map((uv) => (uv >= 7 ? 0.1 : 0));
+  expect(findPeakHour(outlookOf(winterUv).days[0]).at).toBe(at('13:00'));
 });

@@ -9,11 +9,12 @@ const SHORTEST_WINDOW = 10 * MINUTE;
 
 export type NoWindowReason = 'too-weak' | 'too-strong' | 'past' | 'unknown';
 
-/** The hour with the highest UV, the earliest on a tie. An all-zero day has none. */
-export function peakHour(day: OutlookDay): (ForecastHour & { uv: number }) | null {
-  const uv = Math.max(0, ...day.hours.map((hour) => hour.uv ?? 0));
-  const hour = day.hours.find((each) => each.uv === uv);
-  return hour && uv > 0 ? { ...hour, uv } : null;
+/** The hour with the highest UV, or the middle one of those that tie. Null if the day's UV is 0 throughout. */
+export function findPeakHour(day: OutlookDay): (ForecastHour & { uv: number }) | null {
+  const peakUv = Math.max(0, ...day.hours.map((hour) => hour.uv ?? 0));
+  const tiedHours = day.hours.filter((hour) => hour.uv === peakUv);
+  const middleHour = tiedHours[Math.floor((tiedHours.length - 1) / 2)];
+  return middleHour && peakUv > 0 ? { ...middleHour, uv: peakUv } : null;
 }
 
 /** Every stretch of a day with UV from 3 to 6, trimmed to whole minutes. */

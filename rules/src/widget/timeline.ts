@@ -7,7 +7,7 @@ import {
   knownUntil,
   type Outlook,
   type OutlookDay,
-  peakHour,
+  findPeakHour,
   placeClock,
   placeOffset,
   sliceCurve,
@@ -57,7 +57,7 @@ interface WidgetInput {
 }
 
 function peakLine({ outlook, hour12 }: WidgetInput, day: OutlookDay): string {
-  const peak = peakHour(day);
+  const peak = findPeakHour(day);
   if (!peak) return 'No peak today';
   const time = placeClock(outlook, peak.at, hour12);
   const sameClock = placeOffset(outlook, peak.at) === phoneOffset(peak.at);

@@ -8,7 +8,7 @@ import {
   dayAt,
   forecastSchema,
   MINUTE,
-  peakHour,
+  findPeakHour,
   spotSchema,
   uvAt,
 } from '@apricate/rules';
@@ -84,7 +84,7 @@ test("gives the UV that the app derives from each spot's forecast, as time passe
       );
       expect(spot).toMatchObject({
         uvNow: uvAt(outlook.curve, now),
-        uvPeak: peakHour(dayAt(outlook, now)!)!.uv,
+        uvPeak: findPeakHour(dayAt(outlook, now)!)!.uv,
       });
       seen.add(spot.uvNow);
     }

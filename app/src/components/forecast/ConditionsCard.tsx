@@ -1,4 +1,11 @@
-import { conditionsAt, durationLabel, minutesToBurn, peakHour, placeClock, uvLabel } from '@apricate/rules';
+import {
+  conditionsAt,
+  durationLabel,
+  minutesToBurn,
+  findPeakHour,
+  placeClock,
+  uvLabel,
+} from '@apricate/rules';
 import Cloud from 'lucide-react-native/icons/cloud';
 import SunMedium from 'lucide-react-native/icons/sun-medium';
 import Thermometer from 'lucide-react-native/icons/thermometer';
@@ -23,7 +30,7 @@ export function ConditionsCard({ outlook, day, viewOnly }: ForecastCardProps): R
   const [hour12, { unitsTemp }] = [useHour12(), useProfile()];
   const { exposure, pct } = useOffer(0);
   const { uv, tempC, cloudPct } = conditionsAt(outlook, exposure.now);
-  const peak = peakHour(day);
+  const peak = findPeakHour(day);
   return (
     <Card className="gap-5">
       {!viewOnly && <RiskMeter pct={pct} note={burnText(uv, minutesToBurn(exposure))} />}

@@ -1,4 +1,12 @@
-import { buildOutlook, dayAt, type Forecast, type Outlook, peakHour, type Spot, uvAt } from '@apricate/rules';
+import {
+  buildOutlook,
+  dayAt,
+  type Forecast,
+  type Outlook,
+  findPeakHour,
+  type Spot,
+  uvAt,
+} from '@apricate/rules';
 
 type SpotUv = Pick<Spot, 'uvNow' | 'uvPeak'>;
 
@@ -8,7 +16,7 @@ function peakUv(outlook: Outlook, at: number): number | null {
   const day = dayAt(outlook, at);
   if (!day) return null;
   // A polar night peaks at zero. A day of which only the night is known has an unknown peak.
-  return peakHour(day)?.uv ?? (day.hours.every(({ uv }) => uv === 0) ? 0 : null);
+  return findPeakHour(day)?.uv ?? (day.hours.every(({ uv }) => uv === 0) ? 0 : null);
 }
 
 /** The figures that the app reads off the same forecast. Spots that share a forecast share the work. */

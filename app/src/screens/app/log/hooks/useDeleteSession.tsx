@@ -16,7 +16,7 @@ export function useDeleteSession(): (session: Session) => Promise<boolean> {
       toast.show({
         duration: UNDO_WITHIN,
         component: (props) => (
-          <Toast {...props} className="flex-row items-center gap-1 border border-field-border py-2 pr-1">
+          <Toast {...props} className="flex-row items-center gap-1 py-2 pr-1">
             <Toast.Title className="flex-1">Session deleted</Toast.Title>
             <PillButton
               label="Undo"

@@ -1,5 +1,4 @@
 import {
-  durationLabel,
   HOUR,
   type LiveSession,
   MINUTE,
@@ -24,7 +23,7 @@ import { TONES } from '@/components/Icon';
 import { Ring } from '@/components/Ring';
 import { RISK_TONES } from '@/components/RiskMeter';
 import { Text } from '@/components/Text';
-import { countLabel, pctLabel, stopwatchLabel } from '@/lib/format';
+import { countLabel, formatCompactDuration, pctLabel, stopwatchLabel } from '@/lib/format';
 import { useSecond } from '@/stores/hooks';
 
 /** The one part of the app that a tick redraws. */
@@ -49,10 +48,7 @@ export function CountdownCard({ session }: { session: LiveSession }): ReactNode 
   const time = {
     icon: Hourglass,
     label: 'Elapsed',
-    value:
-      elapsed < 2 * HOUR
-        ? stopwatchLabel(elapsed)
-        : durationLabel(Math.floor(elapsed / MINUTE)).replace(' min', ''),
+    value: elapsed < 2 * HOUR ? stopwatchLabel(elapsed) : formatCompactDuration(Math.floor(elapsed / MINUTE)),
   };
 
   return (
@@ -63,7 +59,7 @@ export function CountdownCard({ session }: { session: LiveSession }): ReactNode 
         size={240}
         label={`${dial.value} ${dial.unit}`}
       >
-        <Text variant="display" className="text-[54px] leading-[60px]">
+        <Text variant="display" className="text-[50px] leading-[60px]">
           {dial.value}
         </Text>
         <Text variant="label">{paused ? `${dial.unit} · paused` : dial.unit}</Text>

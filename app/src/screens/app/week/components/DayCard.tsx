@@ -4,7 +4,7 @@ import {
   noWindowReason,
   type Outlook,
   type OutlookDay,
-  peakHour,
+  findPeakHour,
   placeSpan,
 } from '@apricate/rules';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
@@ -33,7 +33,7 @@ interface Props {
 export function DayCard({ outlook, day, today, open, onToggle }: Props): ReactNode {
   const [now, hour12] = [useNow(), useHour12()];
   const best = bestWindow(outlook.curve, day, now);
-  const peak = peakHour(day);
+  const peak = findPeakHour(day);
   return (
     <Card className="py-3">
       <Tappable aria-expanded={open} onPress={onToggle} className="flex-row items-center gap-2">
