@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { launchOptions } from './support/chromium';
 import { APP_URL, PORTS } from './support/addresses';
@@ -13,11 +14,12 @@ const noOutsideSettings = { FORECAST_URL: '', AIR_QUALITY_URL: '', DATABASE_URL:
 
 export default defineConfig({
   projects: [
-    { name: 'tests', testMatch: ['*.spec.ts', '*.tour.ts'] },
+    { name: 'tests', testMatch: '*.spec.ts' },
+    { name: 'accessibility', testMatch: '*.tour.ts' },
     { name: 'screenshots', testMatch: '*.tour.ts', timeout: 300_000 },
   ],
   fullyParallel: true,
-  workers: '100%',
+  workers: Math.min(4, availableParallelism()),
   timeout: 90_000,
   expect: { timeout: 15_000 },
   forbidOnly: !!process.env.CI,
