@@ -11,6 +11,7 @@ export default defineConfig(
     '**/.expo/',
     '**/.cache/',
     '{app,dev}/{android,ios}/',
+    'dev/public/',
     '**/uniwind-env.d.ts',
     '**/test-results/',
   ]),
