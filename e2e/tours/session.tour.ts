@@ -39,4 +39,8 @@ tour('a sunbed and time outside, with notifications refused', async ({ phone, se
   await phone.tap('Start counting');
   await phone.wait(130);
   await see('outside', phone.button('Pause'));
+  await phone.tap('End');
+  await see('outside-summary', phone.button('Save'));
+  await phone.tap('I went in earlier');
+  await see('outside-shorten', phone.field('Minutes in the sun'));
 });

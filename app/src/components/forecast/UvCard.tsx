@@ -8,7 +8,7 @@ import {
   uvLabel,
 } from '@apricate/rules';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useNow } from '@/stores/hooks';
 import { BandChip } from '../BandChip';
 import { Sky } from '../Sky';
@@ -28,6 +28,8 @@ export function UvCard({ place, outlook, children }: Props): ReactNode {
   const uvDescription = uv === null ? 'unknown' : `${uvLabel(uv)}, ${UV_BANDS[uvBand(uv)].label}`;
   // A clear-sky UV above 0 always draws the sun above the horizon, even if `sunHeight` is negative.
   const minimumSunHeight = uvClear ? Math.min(1, uvClear / 12) : -1;
+  // At full size, a two-digit UV would overlap the sun on a narrow phone.
+  const isNarrowWindow = useWindowDimensions().width < 375;
 
   return (
     <View className="gap-4 overflow-hidden rounded-3xl bg-[#0b55b4] p-3">
@@ -41,7 +43,11 @@ export function UvCard({ place, outlook, children }: Props): ReactNode {
         <Text variant="label" className="text-white">
           UV index now
         </Text>
-        <Text variant="display" className="text-[88px] leading-[96px] text-white">
+        <Text
+          variant="display"
+          className="leading-[96px] text-white"
+          style={{ fontSize: isNarrowWindow ? 72 : 88 }}
+        >
           {uvLabel(uv)}
         </Text>
         {uv !== null && <BandChip uv={uv} large />}
