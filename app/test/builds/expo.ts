@@ -9,7 +9,7 @@ export const API_URL = 'https://api.example.com';
 const CLI = createRequire(import.meta.url).resolve('expo/bin/cli');
 
 /** Runs an Expo command as for a release, offline. */
-export function expo(args, { cwd = APP, apiUrl = API_URL } = {}) {
+export function runExpoCli(args, { cwd = APP, apiUrl = API_URL } = {}) {
   const offlineEnv = { CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
   return promisify(execFile)(process.execPath, [CLI, ...args], {
     cwd,

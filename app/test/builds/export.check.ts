@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
-import { API_URL, APP, expo } from './expo';
+import { API_URL, APP, runExpoCli } from './expo';
 
 const MOST_BYTES = 5_900_000;
 const HERMES_MAGIC = 0x1f1903c103bc1fc6n;
@@ -9,7 +9,7 @@ const HERMES_MAGIC = 0x1f1903c103bc1fc6n;
 test.each(['', 'http://api.example.com', 'api.example.com'])(
   'a release is refused with the server address "%s"',
   async (apiUrl) => {
-    await expect(expo(['export'], { apiUrl })).rejects.toThrow(
+    await expect(runExpoCli(['export'], { apiUrl })).rejects.toThrow(
       /needs EXPO_PUBLIC_API_URL, the https address/,
     );
   },
@@ -20,7 +20,7 @@ test.each([
   ['android', 'AndroidWidget.tsx'],
 ])('the %s bundle is Hermes bytecode of shipping code alone, within its size', async (platform, widget) => {
   const folder = join(APP, '.cache', 'export', platform);
-  await expo(['export', '--platform', platform, '--source-maps', '--output-dir', folder]);
+  await runExpoCli(['export', '--platform', platform, '--source-maps', '--output-dir', folder]);
   const read = (file) => readFileSync(join(folder, file));
   const { bundle } = JSON.parse(read('metadata.json')).fileMetadata[platform];
   const bytecode = read(bundle);

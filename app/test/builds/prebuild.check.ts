@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { dependencies } from '../../package.json';
-import { APP, expo } from './expo';
+import { APP, runExpoCli } from './expo';
 
 const MODULES = join(APP, '..', 'node_modules');
 const FONTS = ['Regular', 'Medium', 'SemiBold', 'Bold'].map((weight) => `Figtree-${weight}.ttf`);
@@ -18,7 +18,7 @@ beforeAll(async () => {
   for (const part of ['package.json', 'app.config.ts', 'config', 'src/assets', 'src/widgets'])
     cpSync(join(APP, part), join(copy, part), { recursive: true });
   symlinkSync(MODULES, join(copy, 'node_modules'));
-  await expo(['prebuild', '--no-install'], { cwd: copy });
+  await runExpoCli(['prebuild', '--no-install'], { cwd: copy });
 });
 
 afterAll(() => rmSync(copy, { recursive: true }));

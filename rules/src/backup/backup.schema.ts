@@ -7,7 +7,7 @@ import { sessionSchema } from '../session';
 import { DAY, instantSchema } from '../time';
 import { manualVitDSchema } from '../vitamin-d';
 
-/** Enough to tell our file, of any version and however damaged, from another. */
+/** Matches an Apricate backup of any `format`, even if its other fields are invalid. */
 export const backupHeadSchema = z.object({ app: z.literal('apricate'), format: z.unknown().optional() });
 
 /** Rejects a `startAt` that no time zone maps to `date`, such as one converted to seconds. */

@@ -46,7 +46,7 @@ function BestTime({ outlook, day }: ForecastCardProps): ReactNode {
   return <Answer label={label} value={value} note={zoneLabel(outlook, now) ?? 'UV from 3 to 6'} />;
 }
 
-/** Answers at a glance: can I go out now, for how long, and when is best? */
+/** The current UV with the best window and, unless `viewOnly` or a session is active, the safe minutes. */
 export function SkyCard({ place, outlook, day, viewOnly }: ForecastCardProps & { place: Place }): ReactNode {
   const { navigate } = useNavigation();
   const { defaultSpf } = useProfile();

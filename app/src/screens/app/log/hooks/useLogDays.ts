@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { useStores } from '@/stores/hooks';
 import { dateOfKey } from '@/stores/log.store';
 
-const FIRST_DAYS = 14;
+const INITIAL_DAY_COUNT = 14;
 
 export interface LogDay {
   date: string;
@@ -25,7 +25,7 @@ function latestDays(keys: readonly string[], most: number): LogDay[] {
 /** The log's days as far as the person has scrolled. It reads no record, so years of history cost nothing. */
 export function useLogDays(): { days: LogDay[]; showMore: () => void } {
   const keys = useStore(useStores().log);
-  const [most, setMost] = useState(FIRST_DAYS);
+  const [most, setMost] = useState(INITIAL_DAY_COUNT);
   const days = useMemo(() => latestDays(keys, most), [keys, most]);
   return { days, showMore: () => setMost(Math.max(most, 2 * days.length)) };
 }
