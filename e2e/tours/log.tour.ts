@@ -84,3 +84,9 @@ tour('a screen that throws offers an export and a retry', async ({ phone, see })
   await phone.tap('Try again');
   await expect(phone.button('Start session')).toBeVisible();
 });
+
+tour('editing the vitamin D goal', async ({ phone, see }) => {
+  await phone.open({ uv: 5, path: '/vitamin-d' });
+  await phone.tap('Edit goal');
+  await see('vitamin-d-goal', phone.field('Goal (IU)'));
+});

@@ -14,3 +14,10 @@ tour('settings', async ({ phone, see }) => {
   await phone.tap('Back', 'Delete all data');
   await see('delete-all', phone.button('Delete everything'));
 });
+
+tour('leaving the profile with unsaved changes', async ({ phone, see }) => {
+  await phone.open({ uv: 5, path: '/profile' });
+  await phone.choose(/^Type III/);
+  await phone.tap('Back');
+  await see('leave-unsaved', phone.button('Discard changes'));
+});

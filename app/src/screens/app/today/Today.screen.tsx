@@ -28,7 +28,7 @@ export function TodayScreen(): ReactNode {
   const now = useNow();
   const { outlook } = useForecast(place);
   const day = outlook && dayAt(outlook, now);
-  // False on the first render only, so that the first frame with the UV does not wait for the cards below it.
+  // False on the first render only, so that `SkyCard` and the tab bar do not wait for the lower cards.
   const showsLowerCards = useDeferredValue(true, false);
   const refreshPlaceAndForecast = (): Promise<unknown> =>
     Promise.all([places.locate(), place && forecasts.refresh(place, 0)]);
